@@ -1,0 +1,20 @@
+import { openSettings } from 'expo-linking';
+
+import * as appUpdates from './appUpdates';
+import DatePicker from './DatePicker';
+import * as photoFiles from './photoFiles';
+import PhotoViewer from './PhotoViewer';
+import * as pushService from './pushService';
+import * as tokenStore from './tokenStore';
+import * as webrtc from './webrtc';
+
+export const deviceServices = {
+  appUpdates,
+  DatePicker,
+  openSettings,
+  photoFiles,
+  PhotoViewer,
+  pushService,
+  tokenStore,
+  webrtc,
+};
