@@ -1,0 +1,33 @@
+const { expect, request } = require('@playwright/test');
+
+const demo = require('../../dev/demo.json');
+const { API_URL } = require('./environment');
+
+async function signIn(page, email = demo.emails.guard) {
+  await page.goto('/');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(demo.password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+/** Types `token` and Enter into the focused field, as a physical reader does. */
+async function scanWithReader(page, token) {
+  await expect(page.locator('input:focus')).toBeAttached();
+  await page.keyboard.type(token);
+  await page.keyboard.press('Enter');
+}
+
+async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Returns an HTTP client that is signed in to the API as `email`. */
+async function createApiClient(email = demo.emails.admin) {
+  const anonymousClient = await request.newContext({ baseURL: API_URL });
+  const response = await anonymousClient.post('/auth/login', { data: { email, password: demo.password } });
+  const { token } = await response.json();
+  return request.newContext({ baseURL: API_URL, extraHTTPHeaders: { Authorization: `Bearer ${token}` } });
+}
+
+module.exports = { createApiClient, openTab, scanWithReader, signIn };

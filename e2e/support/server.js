@@ -1,0 +1,35 @@
+const { execFile } = require('node:child_process');
+const fs = require('node:fs/promises');
+const path = require('node:path');
+const { promisify } = require('node:util');
+const { simpleParser } = require('mailparser');
+
+const { serverDirectory } = require('../../dev/scripts/environment');
+const { pythonPath } = require('../../dev/scripts/python');
+const { MAIL_DIRECTORY, testEnvironment } = require('./environment');
+
+/** Runs a Django management command against the test database and returns its standard output. */
+async function runManagementCommand(...commandArguments) {
+  const options = { cwd: serverDirectory, env: testEnvironment, maxBuffer: Infinity };
+  const { stdout } = await promisify(execFile)(pythonPath, ['manage.py', ...commandArguments], options);
+  return stdout.trim();
+}
+
+/** Runs `pythonCode` in Django's shell, where every model is imported, and returns what it prints. */
+function runServerCode(pythonCode) {
+  return runManagementCommand('shell', '--verbosity', '0', '--command', pythonCode);
+}
+
+async function resetServer() {
+  await runManagementCommand('seed_demo', '--reset');
+  await fs.rm(MAIL_DIRECTORY, { recursive: true, force: true });
+  await fs.mkdir(MAIL_DIRECTORY, { recursive: true });
+}
+
+/** Returns the parsed mails that the server sent during this test, oldest first. */
+async function readMails() {
+  const fileNames = (await fs.readdir(MAIL_DIRECTORY)).sort();
+  return Promise.all(fileNames.map(async (name) => simpleParser(await fs.readFile(path.join(MAIL_DIRECTORY, name)))));
+}
+
+module.exports = { readMails, resetServer, runManagementCommand, runServerCode };
