@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { deleteDraft, getDraft, saveDraft } from '@/services/sync/drafts';
+import { submitRecord } from '@/services/sync/submission';
+
+/**
+ * A react-hook-form form for one new record. Its values and record id persist as the draft `name` on every change.
+ *
+ * `submitDraft({ type, body, photos })` saves the record once: after it succeeds, further calls return the same result.
+ * `resetDraft(values)` starts the next record, with a new id and `values` over the defaults.
+ */
+export function useDraftForm({ name, defaultValues, ...formOptions }) {
+  const [restoredDraft, setRestoredDraft] = useState(() => getDraft(name));
+  const [initialRecordId] = useState(() => restoredDraft?.recordId ?? randomUUID());
+  const form = useForm({ ...formOptions, defaultValues: { ...defaultValues, ...restoredDraft?.values } });
+  const recordIdRef = useRef(initialRecordId);
+  const submissionRef = useRef(null);
+
+  useEffect(() => {
+    function handleChange({ values }) {
+      if (!submissionRef.current) {
+        // react-hook-form mutates `values` in place.
+        saveDraft(name, { recordId: recordIdRef.current, values: structuredClone(values) });
+      }
+    }
+    return form.subscribe({ formState: { values: true }, callback: handleChange });
+  }, [form, name]);
+
+  function submitDraft({ type, body, photos }) {
+    if (!submissionRef.current) {
+      const request = { type, body: { ...body, id: recordIdRef.current }, photos, draftName: name };
+      submissionRef.current = submitRecord(request).catch((error) => {
+        submissionRef.current = null;
+        throw error;
+      });
+    }
+    return submissionRef.current;
+  }
+
+  function resetDraft(values) {
+    recordIdRef.current = randomUUID();
+    submissionRef.current = null;
+    form.reset({ ...defaultValues, ...values });
+    deleteDraft(name);
+    setRestoredDraft(undefined);
+  }
+
+  return { form, isRestored: restoredDraft !== undefined, submitDraft, resetDraft };
+}

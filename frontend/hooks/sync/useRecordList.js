@@ -1,0 +1,60 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { buildPagedQuery } from '@/services/api/pagination';
+import { probeServer } from '@/services/sync/connection';
+import { storeFetchedRecords } from '@/services/sync/recordCache';
+import { RESOURCES } from '@/services/sync/resources';
+import { useCacheStore } from '@/stores/cacheStore';
+import { mergeById } from '@/utils/queueItems';
+
+import { useIsOnline } from './useIsOnline';
+import { useRecordsWithQueue } from './useRecordsWithQueue';
+
+function buildListQuery(resource, params) {
+  const options = buildPagedQuery({ queryKey: [resource, 'list', params], path: `/${resource}`, params });
+  async function fetchAndStorePage(context) {
+    const page = await options.queryFn(context);
+    storeFetchedRecords(resource, page.results);
+    return page;
+  }
+  return { ...options, queryFn: fetchAndStorePage };
+}
+
+/**
+ * Lists visits or parcels, newest first: the server's pages, the queue and, while offline, the cache. The result has
+ * the fields of an infinite query, with every row in one page and in `records`.
+ *
+ * @param {object} options
+ * @param {'visits' | 'parcels'} options.resource
+ * @param {object} options.params The list's query parameters.
+ * @param {(record: object) => boolean} options.matchesRecord The same filter, for rows that the server did not list.
+ */
+export function useRecordList({ resource, params, matchesRecord }) {
+  const isOnline = useIsOnline();
+  const query = useInfiniteQuery(buildListQuery(resource, params));
+  const cachedRecords = useCacheStore((state) => state[resource]);
+
+  const serverRecords = query.data?.pages.flatMap((page) => page.results) ?? [];
+  const localRecords = isOnline
+    ? cachedRecords.filter((record) => query.data && record.confirmedAt > query.dataUpdatedAt)
+    : cachedRecords;
+  const listedRecords = new Set(serverRecords);
+  const { getCreationTime } = RESOURCES[resource];
+  const records = useRecordsWithQueue(resource, mergeById(serverRecords, localRecords))
+    .filter((record) => listedRecords.has(record) || matchesRecord(record))
+    .sort((first, second) => getCreationTime(second) - getCreationTime(first));
+  const hasData = query.data !== undefined || records.length > 0;
+
+  return {
+    records,
+    data: hasData ? { pages: [{ results: records }] } : undefined,
+    isPending: query.isPending && !hasData,
+    isError: query.isError,
+    error: query.error,
+    fetchStatus: isOnline ? query.fetchStatus : 'paused',
+    refetch: isOnline ? query.refetch : probeServer,
+    hasNextPage: isOnline && query.hasNextPage,
+    fetchNextPage: query.fetchNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+  };
+}

@@ -1,0 +1,60 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { buildKey, listKeys, readValues, removeKeys, trackOperation, writeValues } from '@/services/storage';
+import { useConfigStore } from '@/stores/configStore';
+import { useDraftStore } from '@/stores/draftStore';
+
+const RETENTION_MS = 7 * millisecondsInDay;
+const DRAFTS_KEY = buildKey('draft');
+
+const pendingOperations = new Set();
+
+function buildDraftKey(...segments) {
+  return buildKey('draft', useConfigStore.getState().staff.id, ...segments);
+}
+
+async function setDraft(name, content, storageOperation) {
+  useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: content } }));
+  const operation = trackOperation(DRAFTS_KEY, storageOperation);
+  pendingOperations.add(operation);
+  await operation;
+  pendingOperations.delete(operation);
+}
+
+export function getDraft(name) {
+  return useDraftStore.getState().drafts[name];
+}
+
+export function saveDraft(name, content) {
+  return setDraft(name, content, writeValues({ [buildDraftKey(name)]: { name, content, savedAt: Date.now() } }));
+}
+
+export function deleteDraft(name) {
+  return setDraft(name, undefined, removeKeys([buildDraftKey(name)]));
+}
+
+/** Resolves once every draft change so far has reached storage. */
+export async function flushDrafts() {
+  await Promise.all(pendingOperations);
+}
+
+async function readDrafts() {
+  const [storedDrafts, queueKeys] = await Promise.all([readValues(buildDraftKey()), listKeys(buildKey('queue'))]);
+  const drafts = {};
+  for (const { name, content, savedAt } of storedDrafts) {
+    // A crash during Save can leave the record both queued and drafted. Restoring it would reuse its id.
+    const isQueued = queueKeys.some((key) => key.endsWith(`:${content.recordId}`));
+    if (isQueued || Date.now() - savedAt > RETENTION_MS) {
+      await removeKeys([buildDraftKey(name)]);
+    } else {
+      drafts[name] = content;
+    }
+  }
+  useDraftStore.setState({ drafts });
+}
+
+/** Must finish before the replay starts, while the queue still lists every used record id. */
+export function loadDrafts() {
+  useDraftStore.setState(useDraftStore.getInitialState());
+  return trackOperation(DRAFTS_KEY, readDrafts());
+}
