@@ -1,0 +1,3 @@
+import socketio
+
+sio = socketio.AsyncServer(async_mode="asgi", transports=["websocket"])
