@@ -1,0 +1,44 @@
+import { useRef } from 'react';
+import { Pressable } from 'react-native';
+
+import styles from '@/styles/components/ui/AppPressable.styles';
+
+function cancelEnterKey(event) {
+  if (event.nativeEvent.key === 'Enter') {
+    event.preventDefault();
+    event.stopPropagation();
+  }
+}
+
+/**
+ * The base of every control. Presses are ignored while the promise returned by `onPress` is pending.
+ *
+ * A physical reader is a keyboard that ends each scan with Enter, which would activate a focused
+ * control. Controls therefore decline key focus and cancel Enter.
+ */
+export default function AppPressable({ onPress, role = 'button', disabled, style, ...pressableProps }) {
+  const isPendingRef = useRef(false);
+
+  function handlePress() {
+    if (isPendingRef.current) return;
+    const result = onPress();
+    if (result?.finally) {
+      isPendingRef.current = true;
+      result.finally(() => {
+        isPendingRef.current = false;
+      });
+    }
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      focusable={false}
+      onKeyDownCapture={cancelEnterKey}
+      onPress={handlePress}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { useToast } from '@/contexts/ToastContext';
+import { getErrorMessage } from '@/services/api/errors';
+import { playFeedback } from '@/services/feedback';
+import { lookUpToken } from '@/services/sync/tokenLookup';
+import { setScan } from '@/stores/scanStore';
+import { isAcceptedState } from '@/utils/scanActions';
+import { isWellFormedToken } from '@/utils/tokens';
+
+function fetchScanResult(token) {
+  return isWellFormedToken(token) ? lookUpToken(token) : { state: 'unknown' };
+}
+
+/** Returns `lookUpScan(token)`, which opens Scan Result. Of overlapping lookups, only the latest is shown. */
+export function useScanLookup() {
+  const { showError } = useToast();
+  const { mutate, isPending } = useMutation({ mutationFn: fetchScanResult, networkMode: 'always', gcTime: 0 });
+
+  function handleSuccess(result, token) {
+    setScan({ token, result });
+    router.navigate('/scan-result');
+    playFeedback(isAcceptedState(result.state) ? 'valid' : 'refused');
+  }
+
+  function handleError(error) {
+    // The previous result must not be taken for the answer to this scan.
+    setScan(null);
+    showError(getErrorMessage(error));
+  }
+
+  return {
+    lookUpScan: (token) => mutate(token, { onSuccess: handleSuccess, onError: handleError }),
+    isLookingUp: isPending,
+  };
+}

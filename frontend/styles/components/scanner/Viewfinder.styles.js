@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { COLORS, RADIUS, SIZES, SPACING } from '@/styles/theme';
+
+export default StyleSheet.create({
+  area: { flex: 1, minHeight: SIZES.button, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    position: 'absolute',
+    height: '64%',
+    minHeight: SIZES.button,
+    maxHeight: SIZES.viewfinder,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  corner: {
+    position: 'absolute',
+    width: '26%',
+    height: '26%',
+    borderTopWidth: SIZES.stroke,
+    borderLeftWidth: SIZES.stroke,
+    borderTopLeftRadius: RADIUS.card,
+  },
+  topLeft: { top: 0, left: 0 },
+  topRight: { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
+  bottomRight: { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
+  bottomLeft: { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+    backgroundColor: COLORS.scrim,
+    textAlign: 'center',
+  },
+});

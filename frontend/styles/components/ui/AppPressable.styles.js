@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { OPACITY } from '@/styles/theme';
+
+export default StyleSheet.create({
+  pressed: { opacity: OPACITY.pressed },
+  disabled: { opacity: OPACITY.disabled },
+});

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { SIZES } from '@/styles/theme';
+
+export default StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget },
+  stackTitle: { flex: 1 },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,5 @@
+export const audioPlayer = { play: jest.fn(), seekTo: jest.fn() };
+
+export function createAudioPlayer() {
+  return audioPlayer;
+}

@@ -1,0 +1,7 @@
+export function isLoaded() {
+  return true;
+}
+
+export function useFonts() {
+  return [true, null];
+}

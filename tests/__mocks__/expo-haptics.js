@@ -1,0 +1,3 @@
+export const { NotificationFeedbackType } = jest.requireActual('expo-haptics');
+
+export const notificationAsync = jest.fn(async () => {});
