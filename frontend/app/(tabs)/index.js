@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 
 import InsideNowList from '@/components/access/InsideNowList';
@@ -20,7 +19,6 @@ export default function HomeScreen() {
   const { t } = useTranslation('home');
   const { hasAccess, hasChat } = useFeatures();
   const isTablet = useIsTablet();
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   if (isTablet && hasAccess) {
     return (

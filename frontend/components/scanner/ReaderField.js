@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Input from '@/components/ui/Input';
 import { classifyInput } from '@/utils/tokens';
 
+import KeepAwake from './KeepAwake';
+
 /**
- * Receives the keystrokes of a physical reader, and keeps the focus while `active`.
+ * Receives the keystrokes of a physical reader. While `active`, it holds the focus and keeps the display on.
  * It is uncontrolled because a reader types faster than a controlled input re-renders.
  */
 export default function ReaderField({ active, onSubmit, ...inputProps }) {
@@ -31,24 +33,27 @@ export default function ReaderField({ active, onSubmit, ...inputProps }) {
   }
 
   return (
-    <Input
-      // Remounting applies autoFocus again. Unlike focus(), it waits until the screen is attached to the window.
-      key={active}
-      ref={inputRef}
-      aria-label={t('reader.label')}
-      autoFocus={active}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      caretHidden
-      contextMenuHidden
-      disableKeyboardShortcuts
-      showSoftInputOnFocus={false}
-      submitBehavior="submit"
-      onBlur={() => setBlurCount(blurCount + 1)}
-      onChangeText={handleChangeText}
-      onSubmitEditing={handleSubmit}
-      {...inputProps}
-    />
+    <>
+      {active && <KeepAwake />}
+      <Input
+        // Remounting applies autoFocus again. Unlike focus(), it waits until the screen is attached to the window.
+        key={active}
+        ref={inputRef}
+        aria-label={t('reader.label')}
+        autoFocus={active}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        caretHidden
+        contextMenuHidden
+        disableKeyboardShortcuts
+        showSoftInputOnFocus={false}
+        submitBehavior="submit"
+        onBlur={() => setBlurCount(blurCount + 1)}
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+        {...inputProps}
+      />
+    </>
   );
 }

@@ -1,0 +1,3 @@
+export function useExitVisit() {
+  return async () => false;
+}
