@@ -6,9 +6,9 @@ import UpdateBanner from '@/components/status/UpdateBanner';
 import QueueBanner from '@/components/sync/QueueBanner';
 import Column from '@/components/ui/Column';
 import ToastHost from '@/components/ui/ToastHost';
+import { useIsPaused } from '@/hooks/realtime/useIsPaused';
 import { useRealtime } from '@/hooks/realtime/useRealtime';
 import { useSync } from '@/hooks/sync/useSync';
-import { useIsPaused } from '@/hooks/realtime/useIsPaused';
 import { useSessionStore } from '@/stores/sessionStore';
 import styles from '@/styles/components/navigation/AppShell.styles';
 

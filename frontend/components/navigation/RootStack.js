@@ -3,7 +3,7 @@ import { Stack } from 'expo-router';
 import { useFeatures } from '@/hooks/ui/useFeatures';
 
 export default function RootStack({ isSignedIn }) {
-  const { hasScanner, hasAccess, hasParcels, hasChat, hasCalls } = useFeatures();
+  const { hasScanner, hasAccess, hasParcels, hasChat, hasCalls, canReassignParcels } = useFeatures();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
@@ -23,6 +23,9 @@ export default function RootStack({ isSignedIn }) {
           <Stack.Screen name="parcel-intake" />
           <Stack.Screen name="parcel-handover" />
           <Stack.Screen name="parcels/[id]" />
+          <Stack.Protected guard={canReassignParcels}>
+            <Stack.Screen name="parcel-reassign" />
+          </Stack.Protected>
         </Stack.Protected>
         <Stack.Protected guard={hasChat}>
           <Stack.Screen name="chat/[id]" />

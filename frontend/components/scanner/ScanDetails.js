@@ -6,9 +6,9 @@ import Note from '@/components/ui/Note';
 import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { useFeatures } from '@/hooks/ui/useFeatures';
 
-export default function ScanDetails({ result: { pass, resident, openVisit, pendingParcelCount } }) {
+export default function ScanDetails({ result: { pass, resident, openVisit, pendingParcelCount, oldestParcelAt } }) {
   const { t } = useTranslation('scanner');
-  const { formatDayTime } = useDateFormat();
+  const { formatDayTime, formatMoment } = useDateFormat();
   const { hasParcels } = useFeatures();
 
   return (
@@ -29,7 +29,10 @@ export default function ScanDetails({ result: { pass, resident, openVisit, pendi
           icon="cube"
           tone="parcels"
           title={t('result.parcelsWaiting', { count: pendingParcelCount })}
-          subtitle={t('result.parcelsForUnit', { unitLabel: resident.unitLabel })}
+          subtitle={
+            oldestParcelAt &&
+            t('result.oldestParcel', { count: pendingParcelCount, moment: formatMoment(oldestParcelAt) })
+          }
         />
       )}
       {openVisit && !openVisit.canExit && <Note>{t('result.exitNotAllowed')}</Note>}

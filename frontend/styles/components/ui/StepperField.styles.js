@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/styles/theme';
+import { FONTS, SPACING, TYPOGRAPHY } from '@/styles/theme';
 
 export default StyleSheet.create({
   card: { padding: SPACING.md },
+  frame: { flex: 1, borderWidth: 0 },
+  input: { padding: 0, fontFamily: FONTS.bold, fontSize: TYPOGRAPHY.heading.fontSize, textAlign: 'center' },
 });
