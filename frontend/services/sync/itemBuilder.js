@@ -55,7 +55,7 @@ function buildParcelRequest({ body: fields, photos, staff, recordedAt }) {
     status: 'pending',
     residentName: useCacheStore.getState().residents.find(({ id }) => id === body.residentId)?.name ?? '',
     receivedAt: recordedAt,
-    receivedByStaffName: staff.name,
+    receivedByName: staff.name,
     deliveredAt: null,
     history: [],
   };
