@@ -1,0 +1,10 @@
+from datetime import timedelta
+
+from .environment import env
+
+CALL_RING_TIMEOUT = timedelta(seconds=30)
+CALL_MAX_DURATION = timedelta(minutes=10)
+
+# The operator's coturn. Without it, an app call connects only between devices that reach each other directly.
+TURN_URLS = env.list("TURN_URLS", default=[])
+TURN_SECRET = env.str("TURN_SECRET") if TURN_URLS else ""
