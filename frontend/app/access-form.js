@@ -1,3 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import EntryForm from '@/components/access/EntryForm';
+
 export default function AccessFormScreen() {
-  return null;
+  const params = useLocalSearchParams();
+
+  return <EntryForm key={params.passId ?? params.residentId} initialValues={params} />;
 }

@@ -9,6 +9,7 @@ import enLog from './en/log.json';
 import enParcels from './en/parcels.json';
 import enPhotos from './en/photos.json';
 import enProfile from './en/profile.json';
+import enRecords from './en/records.json';
 import enScanner from './en/scanner.json';
 import enStatus from './en/status.json';
 import enSync from './en/sync.json';
@@ -24,6 +25,7 @@ import esLog from './es/log.json';
 import esParcels from './es/parcels.json';
 import esPhotos from './es/photos.json';
 import esProfile from './es/profile.json';
+import esRecords from './es/records.json';
 import esScanner from './es/scanner.json';
 import esStatus from './es/status.json';
 import esSync from './es/sync.json';
@@ -42,6 +44,7 @@ export const resources = {
     parcels: enParcels,
     photos: enPhotos,
     profile: enProfile,
+    records: enRecords,
     scanner: enScanner,
     status: enStatus,
     sync: enSync,
@@ -59,6 +62,7 @@ export const resources = {
     parcels: esParcels,
     photos: esPhotos,
     profile: esProfile,
+    records: esRecords,
     scanner: esScanner,
     status: esStatus,
     sync: esSync,

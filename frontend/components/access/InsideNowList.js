@@ -1,3 +1,12 @@
+import { router } from 'expo-router';
+
+import { useVisits } from '@/hooks/visits/useVisits';
+import { GUEST_TYPES } from '@/utils/visits';
+
+import OpenVisitList from './OpenVisitList';
+
 export default function InsideNowList() {
-  return null;
+  const visitsQuery = useVisits({ type: GUEST_TYPES, active: true });
+
+  return <OpenVisitList query={visitsQuery} onSelect={(visitId) => router.navigate(`/visits/${visitId}`)} />;
 }
