@@ -10,7 +10,7 @@ import { useQueueStore } from '@/stores/queueStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useStorageStore } from '@/stores/storageStore';
 
-import { loadClockOffset } from './clock';
+import { loadClockOffset, setServerTime } from './clock';
 import { readStoredConfig, writeStoredConfig } from './config';
 import { deviceServices } from './deviceServices';
 import { queryClient } from './queryClient';
@@ -63,7 +63,7 @@ export async function restoreSession() {
 
 export async function signIn(credentials) {
   const session = await postLogin(credentials);
-  await writeStoredSession(session);
+  await Promise.all([writeStoredSession(session), setServerTime(session.serverTime)]);
   await startSession(session);
 }
 

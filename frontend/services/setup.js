@@ -15,7 +15,7 @@ async function handleSessionError(error) {
       await expireSession();
     } else if (getErrorCode(error) === 'complex_paused') {
       await updateComplex({ status: 'paused' });
-      // The error body lacks `pauseReason`.
+      // Loads `pauseReason`.
       queryClient.invalidateQueries({ queryKey: ['config'] }, { cancelRefetch: false });
     }
   }

@@ -6,6 +6,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import AppText from '@/components/ui/AppText';
 import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
+import { useIsPaused } from '@/hooks/realtime/useIsPaused';
 import { useModalRegistration } from '@/stores/modalStore';
 import styles from '@/styles/components/photos/CameraModal.styles';
 
@@ -16,6 +17,7 @@ import PhotoReview from './PhotoReview';
 export default function CameraModal({ visible, title, fileName, onCapture, onRemove, onClose }) {
   const { t } = useTranslation();
   const [isRetaking, setIsRetaking] = useState(false);
+  const isPaused = useIsPaused();
   useModalRegistration(visible);
 
   function handleClose() {
@@ -33,7 +35,7 @@ export default function CameraModal({ visible, title, fileName, onCapture, onRem
     handleClose();
   }
 
-  if (!visible) {
+  if (!visible || isPaused) {
     return null;
   }
   return (

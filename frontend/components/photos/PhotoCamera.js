@@ -1,4 +1,4 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -9,6 +9,7 @@ import EmptyState from '@/components/ui/EmptyState';
 import IconButton from '@/components/ui/IconButton';
 import Row from '@/components/ui/Row';
 import { useDevice } from '@/contexts/DeviceContext';
+import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { savePhoto } from '@/services/sync/photos';
 import styles from '@/styles/components/photos/PhotoCamera.styles';
 import { COLORS } from '@/styles/theme';
@@ -16,9 +17,10 @@ import { COLORS } from '@/styles/theme';
 export default function PhotoCamera({ onCapture }) {
   const { t } = useTranslation('photos');
   const { openSettings } = useDevice();
-  const [permission] = useCameraPermissions({ request: true });
+  const cameraAccess = useCameraAccess();
   const cameraRef = useRef(null);
-  const [status, setStatus] = useState('starting');
+  const [isReady, setIsReady] = useState(false);
+  const [status, setStatus] = useState('idle');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [facing, setFacing] = useState('back');
 
@@ -32,14 +34,14 @@ export default function PhotoCamera({ onCapture }) {
     }
   }
 
-  if (permission && !permission.granted) {
-    const action = { label: t('denied.action'), onPress: openSettings };
+  if (cameraAccess === 'denied') {
+    const action = { label: t('scanner:camera.openSettings'), onPress: openSettings };
     return (
       <EmptyState
         icon="videocam-off"
         tone="warning"
-        title={t('denied.title')}
-        message={t('denied.message')}
+        title={t('scanner:camera.offTitle')}
+        message={t('deniedMessage')}
         action={action}
       />
     );
@@ -50,12 +52,12 @@ export default function PhotoCamera({ onCapture }) {
         <Banner tone="danger" icon="alert-circle" title={t('failed.title')} message={t('failed.message')} />
       )}
       <View style={styles.viewfinder}>
-        {permission && (
+        {cameraAccess === 'granted' && (
           <CameraView
             ref={cameraRef}
             facing={facing}
             enableTorch={isTorchOn}
-            onCameraReady={() => setStatus('ready')}
+            onCameraReady={() => setIsReady(true)}
             onMountError={() => setStatus('failed')}
             style={styles.camera}
           />
@@ -65,22 +67,19 @@ export default function PhotoCamera({ onCapture }) {
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           variant={isTorchOn ? 'filled' : 'outline'}
-          label={t(isTorchOn ? 'torchOff' : 'torchOn')}
+          role="switch"
+          aria-checked={isTorchOn}
+          label={t('scanner:camera.torch')}
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
-        <AppPressable
-          aria-label={t('shutter')}
-          disabled={status === 'starting'}
-          onPress={handleShutterPress}
-          style={styles.shutter}
-        >
+        <AppPressable aria-label={t('shutter')} disabled={!isReady} onPress={handleShutterPress} style={styles.shutter}>
           <View style={styles.shutterCenter}>
             {status === 'saving' && <ActivityIndicator color={COLORS.onAccent} />}
           </View>
         </AppPressable>
         <IconButton
           icon="camera-reverse-outline"
-          label={t('switchCamera')}
+          label={t('scanner:camera.switch')}
           onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
         />
       </Row>

@@ -1,13 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import ConfirmModal from '@/components/modals/ConfirmModal';
+import List from '@/components/ui/List';
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorMessage } from '@/services/api/errors';
 import { discardItem, retryItem } from '@/services/sync/replay';
-import styles from '@/styles/components/sync/QueueList.styles';
 
 import QueueItemCard from './QueueItemCard';
 
@@ -28,18 +26,15 @@ export default function QueueList({ items }) {
 
   return (
     <>
-      <FlashList
+      <List
         data={[...items.filter((item) => item.rejection), ...items.filter((item) => !item.rejection)]}
-        keyExtractor={(item) => item.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         renderItem={({ item }) => (
-          <View style={styles.row}>
-            <QueueItemCard
-              item={item}
-              onRetry={() => retryItem(item).catch(handleError)}
-              onDiscard={() => setItemToDiscard(item)}
-            />
-          </View>
+          <QueueItemCard
+            item={item}
+            onRetry={() => retryItem(item).catch(handleError)}
+            onDiscard={() => setItemToDiscard(item)}
+          />
         )}
       />
       <ConfirmModal

@@ -13,8 +13,12 @@ function buildDraftKey(...segments) {
   return buildKey('draft', useConfigStore.getState().staff.id, ...segments);
 }
 
-async function setDraft(name, content, storageOperation) {
+function setDraft(name, content) {
   useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: content } }));
+}
+
+async function persistDraft(name, content, storageOperation) {
+  setDraft(name, content);
   const operation = trackOperation(DRAFTS_KEY, storageOperation);
   pendingOperations.add(operation);
   await operation;
@@ -26,11 +30,18 @@ export function getDraft(name) {
 }
 
 export function saveDraft(name, content) {
-  return setDraft(name, content, writeValues({ [buildDraftKey(name)]: { name, content, savedAt: Date.now() } }));
+  return persistDraft(name, content, writeValues({ [buildDraftKey(name)]: { name, content, savedAt: Date.now() } }));
 }
 
 export function deleteDraft(name) {
-  return setDraft(name, undefined, removeKeys([buildDraftKey(name)]));
+  return persistDraft(name, undefined, removeKeys([buildDraftKey(name)]));
+}
+
+/** Returns the draft and hides it from forms that open afterwards. Its stored copy stays, in case of a crash. */
+export function acquireDraft(name) {
+  const content = getDraft(name);
+  setDraft(name, undefined);
+  return content;
 }
 
 /** Resolves once every draft change so far has reached storage. */

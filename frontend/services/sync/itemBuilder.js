@@ -17,20 +17,22 @@ function addPhotoFields(resource, body, photos) {
 }
 
 /** Returns the fields that the server would add to `body`, for visits and parcels alike. */
-function buildBaseRecord(body, staff) {
-  const { gateId, gateName } = staff;
-  return { ...body, unitLabel: getUnitLabel(body.unitId), gateId, gateName, missingPhotos: [], conflictCodes: [] };
+function buildBaseRecord(body) {
+  return { ...body, unitLabel: getUnitLabel(body.unitId), missingPhotos: [], conflictCodes: [] };
 }
 
 function buildVisitRequest({ body: fields, photos, staff, recordedAt }) {
   const body = addPhotoFields('visits', fields, photos);
   const record = {
-    ...buildBaseRecord(body, staff),
+    ...buildBaseRecord(body),
     status: 'open',
     entryAt: recordedAt,
+    entryGateId: staff.gateId,
+    entryGateName: staff.gateName,
     entryStaffId: staff.id,
     entryStaffName: staff.name,
     exitAt: null,
+    expiredPhotos: [],
     canExit: true,
   };
   return { id: body.id, resource: 'visits', path: '/visits', body, record };
@@ -41,6 +43,8 @@ function buildExitRequest({ record: visit, staff, recordedAt }) {
     ...visit,
     status: 'closed',
     exitAt: recordedAt,
+    exitGateId: staff.gateId,
+    exitGateName: staff.gateName,
     exitStaffId: staff.id,
     exitStaffName: staff.name,
     canExit: false,
@@ -51,9 +55,11 @@ function buildExitRequest({ record: visit, staff, recordedAt }) {
 function buildParcelRequest({ body: fields, photos, staff, recordedAt }) {
   const body = addPhotoFields('parcels', fields, photos);
   const record = {
-    ...buildBaseRecord(body, staff),
+    ...buildBaseRecord(body),
     status: 'pending',
     residentName: useCacheStore.getState().residents.find(({ id }) => id === body.residentId)?.name ?? '',
+    gateId: staff.gateId,
+    gateName: staff.gateName,
     receivedAt: recordedAt,
     receivedByName: staff.name,
     deliveredAt: null,

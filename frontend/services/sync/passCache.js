@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 
 import { fetchAllPages } from '@/services/api/pagination';
+import { queryClient } from '@/services/queryClient';
 import { readValue, trackOperation, writeValues } from '@/services/storage';
 import { useCacheStore } from '@/stores/cacheStore';
 
@@ -71,4 +72,5 @@ export async function storeConfirmedEntry({ id, passId }) {
   const { passSync } = useCacheStore.getState();
   const confirmedEntries = [...passSync.confirmedEntries, { id, passId }];
   await trackOperation(buildCacheKey('passes'), writeCache({ passSync: { ...passSync, confirmedEntries } }));
+  queryClient.invalidateQueries({ queryKey: ['passes'] });
 }

@@ -6,7 +6,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { isPhotoItem } from '@/utils/queueItems';
 
 import { confirmItem } from './confirmation';
-import { deleteDraft, getDraft, saveDraft } from './drafts';
+import { acquireDraft, deleteDraft, getDraft, saveDraft } from './drafts';
 import { buildItem } from './itemBuilder';
 import { uploadPhoto } from './photos';
 import { removeItem, saveItem } from './queue';
@@ -51,26 +51,22 @@ async function sendFirstAttempt(item) {
   }
 }
 
-/** Each move between draft and queue writes the new copy before it removes the old one. */
 async function enqueueAndSend(item, draftName) {
-  const draft = draftName && getDraft(draftName);
   await saveItem(item);
-  if (draft) {
+  // A form that opened during the wait for uploads may have stored its own draft under the same name.
+  if (draftName && !getDraft(draftName)) {
     await deleteDraft(draftName);
   }
-  if (!useConnectionStore.getState().isOnline || hasPredecessor(item)) {
-    return null;
+  return useConnectionStore.getState().isOnline && !hasPredecessor(item) ? sendFirstAttempt(item) : null;
+}
+
+/** Like enqueuing, it writes the new copy before it removes the old one. */
+async function revertSubmission(item, draftName, draft) {
+  if (draft) {
+    await saveDraft(draftName, draft);
   }
-  try {
-    return await sendFirstAttempt(item);
-  } catch (error) {
-    if (draft) {
-      await saveDraft(draftName, draft);
-    }
-    await removeItem(item);
-    invalidateRecords(item.resource);
-    throw error;
-  }
+  await removeItem(item);
+  invalidateRecords(item.resource);
 }
 
 /**
@@ -87,6 +83,7 @@ async function enqueueAndSend(item, draftName) {
 export async function submitRecord({ type, body, photos = {}, record, draftName }) {
   // Read first: a 401 response to an upload ends the session while this function waits.
   const { sessionId } = useSessionStore.getState();
+  const draft = draftName && acquireDraft(draftName);
   const takenPhotos = Object.fromEntries(Object.entries(photos).filter(([, fileName]) => fileName));
   if (useConnectionStore.getState().isOnline) {
     await waitForUploads(Object.values(takenPhotos));
@@ -95,6 +92,9 @@ export async function submitRecord({ type, body, photos = {}, record, draftName 
   useQueueStore.setState(({ firstAttemptIds }) => ({ firstAttemptIds: [...firstAttemptIds, item.id] }));
   try {
     return (await enqueueAndSend(item, draftName)) ?? { ...item.record, syncState: 'pending' };
+  } catch (error) {
+    await revertSubmission(item, draftName, draft);
+    throw error;
   } finally {
     useQueueStore.setState(({ firstAttemptIds }) => ({
       firstAttemptIds: firstAttemptIds.filter((id) => id !== item.id),

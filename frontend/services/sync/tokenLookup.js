@@ -1,3 +1,4 @@
+import { min } from 'date-fns';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { isClientError } from '@/services/api/errors';
@@ -63,12 +64,14 @@ async function findCachedResult(token) {
   }
   const resident = residents.find(({ qrTokenHash }) => qrTokenHash === tokenHash);
   if (resident) {
+    const unitParcels = getActiveRecords('parcels', parcels).filter(({ unitId }) => unitId === resident.unitId);
     return {
       state: 'resident',
       resident: { ...resident, unitLabel: getUnitLabel(resident.unitId) },
       openVisit: findOpenVisit({ resident }, visits),
-      pendingParcelCount: getActiveRecords('parcels', parcels).filter(({ unitId }) => unitId === resident.unitId)
-        .length,
+      pendingParcelCount: unitParcels.length,
+      oldestParcelAt:
+        unitParcels.length > 0 ? min(unitParcels.map(({ receivedAt }) => receivedAt)).toISOString() : null,
     };
   }
   return { state: 'unknown' };

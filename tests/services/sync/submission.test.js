@@ -9,6 +9,7 @@ import { selectQueuedItems, useQueueStore } from '@/stores/queueStore';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
 import {
   buildEntryRequest,
+  createPhotoFile,
   getQueueItems,
   restartDataLayer,
   signInAs,
@@ -152,4 +153,14 @@ test("queues a resident's entry behind their unsent exit", async () => {
   await submitEntry(residentFields);
 
   expect(getQueueItems().map(({ type }) => type)).toEqual(['exitVisit', 'createVisit']);
+});
+
+test('hides the draft from a form that opens while Save waits for an upload', async () => {
+  const request = buildEntryRequest();
+  await saveDraft('access', { recordId: request.body.id });
+  server.getFault = () => 'timeout';
+
+  submitRecord({ ...request, photos: { plate: await createPhotoFile() }, draftName: 'access' });
+
+  expect(getDraft('access')).toBeUndefined();
 });

@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { SPACING } from '@/styles/theme';
-
-export default StyleSheet.create({
-  row: { paddingBottom: SPACING.md },
-});
