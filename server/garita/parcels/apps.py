@@ -5,6 +5,3 @@ from django.utils.translation import gettext_lazy as _
 class ParcelsConfig(AppConfig):
     name = "garita.parcels"
     verbose_name = _("Parcels")
-
-    def ready(self) -> None:
-        from garita.parcels import receivers  # noqa: F401
