@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("garita.visits.urls")),
     path("", include("garita.accounts.urls")),
     path("", include("garita.summary.urls")),
+    path("", include("garita.directory.urls")),
     path("", include("garita.passes.urls")),
     path("", include("garita.media.urls")),
     path("", include("garita.parcels.urls")),

@@ -31,6 +31,7 @@ INSTALLED_APPS = [
     "garita.calls",
     "garita.chat",
     "garita.updates",
+    "garita.directory",
     "garita.scans",
     "garita.summary",
     "garita.realtime",

@@ -30,13 +30,22 @@ class SearchableModel(UuidModel):
     def get_search_values(self) -> list[str]:
         raise NotImplementedError
 
-    def update_search_text(self) -> None:
+    def update_search_text(self) -> bool:
+        """Rebuild `search_text` in memory, and return whether it changed."""
+        previous_text = self.search_text
         self.search_text = build_search_text(*self.get_search_values())
+        return self.search_text != previous_text
 
 
-def refresh_search_text(queryset: models.QuerySet[Any]) -> None:
-    """Rebuild `search_text` for the rows of `queryset`, after a change to a related row."""
-    records = list(queryset)
-    for record in records:
-        record.update_search_text()
-    queryset.bulk_update(records, ["search_text"], batch_size=500)
+def refresh_search_text(records: models.QuerySet[Any]) -> None:
+    stale_records = [record for record in records if record.update_search_text()]
+    records.bulk_update(stale_records, ["search_text"], batch_size=500)
+
+
+def refresh_related_search_text(instance: models.Model) -> None:
+    """Rebuild `search_text` of every searchable record that has a foreign key to `instance`."""
+    for relation in instance._meta.related_objects:
+        if issubclass(relation.field.model, SearchableModel):
+            refresh_search_text(
+                relation.field.model._default_manager.filter(**{relation.field.name: instance}).select_related("unit")
+            )

@@ -13,6 +13,12 @@ def split_search_terms(text: str) -> list[str]:
     return PUNCTUATION_PATTERN.sub("", anyascii(text).lower()).split()
 
 
+def split_code(code: str) -> list[str]:
+    """Return `code` as one word, then its groups that are too short to be found inside that word."""
+    groups = re.findall(r"\w+", code)
+    return ["".join(groups), *(group for group in groups[1:] if len(group) < TRIGRAM_LENGTH)]
+
+
 def build_search_text(*values: str) -> str:
     """Return the content of a `search_text` column. A space precedes every word, so that a prefix can be matched."""
     return "".join(f" {term}" for term in split_search_terms(" ".join(values)))

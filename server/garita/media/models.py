@@ -12,7 +12,7 @@ def build_photo_path(photo: "Photo", filename: str) -> str:
 
 
 class Photo(UuidModel):
-    """A stored JPEG, whose id is the API's photo key. The row outlives the file, so a record can say that it expired."""
+    """A stored JPEG, whose id is the API's photo key. The row outlives the file, to show that the photo expired."""
 
     complex = models.ForeignKey(Complex, models.PROTECT, related_name="photos")
     uploaded_by = models.ForeignKey(User, models.SET_NULL, null=True, blank=True, related_name="+")

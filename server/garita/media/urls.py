@@ -1,1 +1,8 @@
-urlpatterns = []
+from django.urls import path
+
+from garita.media.views import PhotoUploadView, PhotoView
+
+urlpatterns = [
+    path("media", PhotoUploadView.as_view()),
+    path("media/<uuid:key>", PhotoView.as_view()),
+]

@@ -1,6 +1,7 @@
 import uuid
 from datetime import datetime
 
+from django.contrib.postgres.indexes import GinIndex
 from django.core.exceptions import ValidationError
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
@@ -9,7 +10,7 @@ from django.utils.translation import gettext_lazy as _
 
 from garita.complexes.models import Complex, Resident, Unit
 from garita.core.limits import MAX_NAME_LENGTH
-from garita.core.models import UuidModel
+from garita.core.models import SearchableModel
 from garita.core.tokens import TOKEN_LENGTH, generate_token
 
 MAX_PASS_USES = 1000
@@ -21,7 +22,7 @@ class PassQuerySet(models.QuerySet["Pass"]):
         return self.filter(revoked_at=None, uses__lt=models.F("max_uses"), valid_to__gte=timezone.now())
 
 
-class Pass(UuidModel):
+class Pass(SearchableModel):
     class State(models.TextChoices):
         VALID = "valid", _("Valid")
         REVOKED = "revoked", _("Revoked")
@@ -56,10 +57,14 @@ class Pass(UuidModel):
         indexes = [
             models.Index(fields=["complex", "valid_to"], name="pass_valid_to"),
             models.Index(fields=["complex", "updated_at"], name="pass_updated_at"),
+            GinIndex(fields=["search_text"], opclasses=["gin_trgm_ops"], name="pass_search"),
         ]
 
     def __str__(self) -> str:
         return self.guest_name
+
+    def get_search_values(self) -> list[str]:
+        return [self.guest_name, *self.unit.get_search_values()]
 
     def clean(self) -> None:
         if self.valid_from and self.valid_to and self.valid_to <= self.valid_from:

@@ -1,1 +1,5 @@
-urlpatterns = []
+from django.urls import path
+
+from garita.passes.views import PassListView
+
+urlpatterns = [path("passes", PassListView.as_view())]

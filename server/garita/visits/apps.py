@@ -5,6 +5,3 @@ from django.utils.translation import gettext_lazy as _
 class VisitsConfig(AppConfig):
     name = "garita.visits"
     verbose_name = _("Visits")
-
-    def ready(self) -> None:
-        from garita.visits import receivers  # noqa: F401

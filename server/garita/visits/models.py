@@ -114,7 +114,7 @@ class Visit(SearchableModel):
         return self.name
 
     def get_search_values(self) -> list[str]:
-        return [self.name, self.company, self.unit.label.replace(" ", ""), self.plate]
+        return [self.name, self.company, *self.unit.get_search_values(), self.plate]
 
     def get_photos(self) -> dict[str, Photo]:
         """Return the attached photos by photo type."""

@@ -7,7 +7,8 @@ from phonenumber_field.modelfields import PhoneNumberField
 from garita.complexes.models.complex import Complex
 from garita.complexes.validators import validate_whatsapp_username
 from garita.core.limits import MAX_NAME_LENGTH
-from garita.core.models import UuidModel
+from garita.core.models import SearchableModel, UuidModel
+from garita.core.search import split_code
 from garita.core.tokens import TOKEN_LENGTH, generate_token
 
 
@@ -23,8 +24,11 @@ class Unit(UuidModel):
     def __str__(self) -> str:
         return self.label
 
+    def get_search_values(self) -> list[str]:
+        return split_code(self.label)
 
-class Resident(UuidModel):
+
+class Resident(SearchableModel):
     unit = models.ForeignKey(Unit, models.PROTECT, related_name="residents", verbose_name=_("unit"))
     user = models.OneToOneField(
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, blank=True, editable=False, related_name="resident"
@@ -53,6 +57,9 @@ class Resident(UuidModel):
     def __str__(self) -> str:
         return self.name
 
+    def get_search_values(self) -> list[str]:
+        return [self.name, *self.unit.get_search_values()]
+
     @property
     def has_contact(self) -> bool:
         return bool(self.email or self.whatsapp_username or self.has_phone)
@@ -61,6 +68,10 @@ class Resident(UuidModel):
     def has_phone(self) -> bool:
         # The truth value of a PhoneNumber validates and formats it, which is too slow for a whole directory.
         return not isinstance(self.phone, str)
+
+    def get_language(self, complex: Complex) -> str:
+        """Return the language of mail to this resident. Taking `complex` saves a query where it is loaded."""
+        return self.language or complex.language
 
     def lives_in(self, unit: Unit) -> bool:
         return self.active and self.unit_id == unit.id

@@ -1,0 +1,5 @@
+from garita_dev.seed.complexes import Demo
+
+
+def seed_calls(demo: Demo) -> None:
+    pass
