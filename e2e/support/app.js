@@ -3,11 +3,15 @@ const { expect, request } = require('@playwright/test');
 const demo = require('../../dev/demo.json');
 const { API_URL } = require('./environment');
 
-async function signIn(page, email = demo.emails.guard) {
-  await page.goto('/');
+async function submitCredentials(page, email = demo.emails.guard, password = demo.password) {
   await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(demo.password);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function signIn(page, email) {
+  await page.goto('/');
+  await submitCredentials(page, email);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }
 
@@ -30,4 +34,4 @@ async function createApiClient(email = demo.emails.admin) {
   return request.newContext({ baseURL: API_URL, extraHTTPHeaders: { Authorization: `Bearer ${token}` } });
 }
 
-module.exports = { createApiClient, openTab, scanWithReader, signIn };
+module.exports = { createApiClient, openTab, scanWithReader, signIn, submitCredentials };
