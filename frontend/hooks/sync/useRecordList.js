@@ -1,4 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
 
 import { buildPagedQuery } from '@/services/api/pagination';
 import { probeServer } from '@/services/sync/connection';
@@ -10,6 +11,8 @@ import { mergeById } from '@/utils/queueItems';
 import { useIsOnline } from './useIsOnline';
 import { useRecordsWithQueue } from './useRecordsWithQueue';
 
+const SEARCH_DEBOUNCE_MS = 200;
+
 function buildListQuery(resource, params) {
   const options = buildPagedQuery({ queryKey: [resource, 'list', params], path: `/${resource}`, params });
   async function fetchAndStorePage(context) {
@@ -17,7 +20,7 @@ function buildListQuery(resource, params) {
     storeFetchedRecords(resource, page.results);
     return page;
   }
-  return { ...options, queryFn: fetchAndStorePage };
+  return { ...options, queryFn: fetchAndStorePage, placeholderData: keepPreviousData };
 }
 
 /**
@@ -26,35 +29,39 @@ function buildListQuery(resource, params) {
  *
  * @param {object} options
  * @param {'visits' | 'parcels'} options.resource
- * @param {object} options.params The list's query parameters.
+ * @param {object} options.params The list's query parameters. `q` is debounced.
  * @param {(record: object) => boolean} options.matchesRecord The same filter, for rows that the server did not list.
  */
 export function useRecordList({ resource, params, matchesRecord }) {
   const isOnline = useIsOnline();
-  const query = useInfiniteQuery(buildListQuery(resource, params));
+  const [q] = useDebounce(params.q, SEARCH_DEBOUNCE_MS);
+  const query = useInfiniteQuery(buildListQuery(resource, { ...params, q }));
   const cachedRecords = useCacheStore((state) => state[resource]);
 
   const serverRecords = query.data?.pages.flatMap((page) => page.results) ?? [];
   const localRecords = isOnline
     ? cachedRecords.filter((record) => query.data && record.confirmedAt > query.dataUpdatedAt)
     : cachedRecords;
-  const listedRecords = new Set(serverRecords);
+  // Until the server answers the current `params`, the previous rows stay and are filtered on the device.
+  const isCurrent = query.data !== undefined && !query.isPlaceholderData && q === params.q;
+  const listedRecords = new Set(isCurrent ? serverRecords : []);
   const { getCreationTime } = RESOURCES[resource];
   const records = useRecordsWithQueue(resource, mergeById(serverRecords, localRecords))
     .filter((record) => listedRecords.has(record) || matchesRecord(record))
     .sort((first, second) => getCreationTime(second) - getCreationTime(first));
-  const hasData = query.data !== undefined || records.length > 0;
+  const hasData = isCurrent || records.length > 0;
 
   return {
     records,
     data: hasData ? { pages: [{ results: records }] } : undefined,
-    isPending: query.isPending && !hasData,
+    isPending: !hasData && !query.isError,
     isError: query.isError,
     error: query.error,
     fetchStatus: isOnline ? query.fetchStatus : 'paused',
     refetch: isOnline ? query.refetch : probeServer,
     hasNextPage: isOnline && query.hasNextPage,
     fetchNextPage: query.fetchNextPage,
+    isFetchNextPageError: query.isFetchNextPageError,
     isFetchingNextPage: query.isFetchingNextPage,
   };
 }

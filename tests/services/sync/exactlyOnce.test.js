@@ -69,16 +69,13 @@ const ACTIONS = {
   startSync() {
     syncQueue();
   },
-  scheduleCrash(shift, { writeCount }) {
-    remainingWriteCount = writeCount;
-  },
   restartApp,
 };
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS)),
   hasPhoto: fc.boolean(),
-  writeCount: fc.nat(7),
+  writeCountBeforeCrash: fc.option(fc.nat(7), { nil: Infinity, freq: 2 }),
   durationMs: fc.constantFrom(0, 1_000, 6_000),
 });
 const faultArbitrary = fc.option(fc.constantFrom(...FAULT_NAMES), { freq: 2 });
@@ -93,6 +90,7 @@ async function runShift(steps, faults) {
   shift.server.getFault = () => remainingFaults.shift();
 
   for (const step of steps) {
+    remainingWriteCount = step.writeCountBeforeCrash;
     await ACTIONS[step.action](shift, step);
     await jest.advanceTimersByTimeAsync(step.durationMs);
     if (remainingWriteCount < 0) await restartApp(shift);

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { refreshPassCache } from '@/services/sync/passCache';
 
+import { buildPass } from '../builders/passes';
 import { buildPage, mockApi } from '../mockApi';
 
 export function hashToken(token) {
@@ -10,18 +11,7 @@ export function hashToken(token) {
 
 /** Returns a row of `GET /passes` that is valid when `startDataLayer` starts the clock. */
 export function buildListedPass(token, overrides) {
-  return {
-    id: randomUUID(),
-    tokenHash: hashToken(token),
-    unitId: 'unit-a101',
-    guestName: 'Camila Torres',
-    validFrom: '2027-07-10T12:00:00Z',
-    validTo: '2027-07-10T22:00:00Z',
-    maxUses: 1,
-    uses: 0,
-    status: 'active',
-    ...overrides,
-  };
+  return buildPass({ id: randomUUID(), tokenHash: hashToken(token), ...overrides });
 }
 
 export function cachePasses(passes) {
