@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from garita.chat import views
+
+urlpatterns = [
+    path("chat/threads", views.ThreadListView.as_view()),
+    path("chat/threads/<uuid:id>", views.ThreadDetailView.as_view()),
+    path("chat/threads/<uuid:id>/messages", views.MessageListView.as_view()),
+    path("chat/unread", views.UnreadSummaryView.as_view()),
+]
