@@ -24,7 +24,7 @@ export function useRecord(resource, id) {
   });
   const cachedRecord = useCacheStore((state) => state[resource].find((record) => record.id === id));
 
-  const storedRecord = !query.data || cachedRecord?.confirmedAt > query.dataUpdatedAt ? cachedRecord : query.data;
+  const storedRecord = !query.data || cachedRecord?.confirmedAt >= query.dataUpdatedAt ? cachedRecord : query.data;
   const data = useRecordsWithQueue(resource, storedRecord ? [storedRecord] : []).find((record) => record.id === id);
 
   return {

@@ -40,7 +40,7 @@ export function useRecordList({ resource, params, matchesRecord }) {
 
   const serverRecords = query.data?.pages.flatMap((page) => page.results) ?? [];
   const localRecords = isOnline
-    ? cachedRecords.filter((record) => query.data && record.confirmedAt > query.dataUpdatedAt)
+    ? cachedRecords.filter((record) => query.data && record.confirmedAt >= query.dataUpdatedAt)
     : cachedRecords;
   // Until the server answers the current `params`, the previous rows stay and are filtered on the device.
   const isCurrent = query.data !== undefined && !query.isPlaceholderData && q === params.q;

@@ -122,5 +122,5 @@ test('every record reaches the server exactly once, whatever fails and whenever 
     expect([...getQueueItems(), ...listPhotos()]).toEqual([]);
   });
 
-  await fc.assert(property, { seed: 20270710, numRuns: 150 });
+  await fc.assert(property, { seed: 20270710, numRuns: 500 });
 });
