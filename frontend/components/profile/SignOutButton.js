@@ -25,7 +25,7 @@ export default function SignOutButton() {
         tone={unsentCount > 0 ? 'warning' : 'brand'}
         title={t('signOut.title')}
         message={unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message')}
-        confirmLabel={t('common:actions.signOut')}
+        confirmLabel={t('signOut.confirm')}
         loading={isSigningOut}
         onConfirm={() => startTransition(signOut)}
         onClose={() => setIsConfirming(false)}

@@ -14,7 +14,7 @@ export default function ScanActions({ result }) {
   const { canEnter, canExit, canHandOver, canCallHost } = getScanActions(result, useFeatures());
   const exitVisit = useExitVisit();
   // Unlike a promise callback, the onSuccess of mutate() is dropped once a newer scan has unmounted these actions.
-  const exitMutation = useMutation({ mutationFn: (visit) => exitVisit(visit), networkMode: 'always' });
+  const exitMutation = useMutation({ mutationFn: (visit) => exitVisit(visit) });
 
   function handleExit() {
     return exitMutation.mutateAsync(result.openVisit, { onSuccess: (hasExited) => hasExited && returnToScanner() });

@@ -16,7 +16,7 @@ function fetchScanResult(token) {
 /** Returns `lookUpScan(token)`, which opens Scan Result. Of overlapping lookups, only the latest is shown. */
 export function useScanLookup() {
   const { showError } = useToast();
-  const { mutate, isPending } = useMutation({ mutationFn: fetchScanResult, networkMode: 'always', gcTime: 0 });
+  const { mutate, isPending } = useMutation({ mutationFn: fetchScanResult, gcTime: 0 });
 
   function handleSuccess(result, token) {
     setScan({ token, result });

@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+
+import { buildPassScan, OTHER_TOKEN, PASS_TOKEN } from '@tests/support/builders/scans';
+import { deviceServices } from '@tests/support/device';
+import { getPostedBodies, mockApi } from '@tests/support/mockApi';
+import { advanceTime, renderApp } from '@tests/support/renderApp';
+import { submitReaderInput } from '@tests/support/scanner';
+
+const { setCameraPermission } = jest.requireMock('expo-camera');
+
+async function typeWithReader(text, msPerCharacter) {
+  for (let length = 1; length <= text.length; length += 1) {
+    fireEvent.changeText(screen.getByLabelText('Reader input'), text.slice(0, length));
+    await advanceTime(msPerCharacter);
+  }
+  await submitReaderInput(text);
+}
+
+async function showToCamera(data) {
+  fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data });
+  await advanceTime(0);
+}
+
+async function submitManualCode(code) {
+  fireEvent.press(screen.getByRole('button', { name: 'Type code' }));
+  fireEvent.changeText(screen.getByLabelText('Code'), code);
+  fireEvent.press(screen.getByRole('button', { name: 'Use code' }));
+  await advanceTime(0);
+}
+
+beforeEach(() => {
+  mockApi.onPost('/scans').reply(200, buildPassScan());
+});
+
+describe('physical reader', () => {
+  test.each([10, 80, 140])('looks up a token typed at %i ms a character once', async (msPerCharacter) => {
+    await renderApp();
+
+    await typeWithReader(PASS_TOKEN, msPerCharacter);
+
+    expect(getPostedBodies('/scans')).toEqual([{ token: PASS_TOKEN }]);
+  });
+
+  test.each([
+    ['a symbology prefix', `]Q1${PASS_TOKEN}`],
+    ['spaces between groups', PASS_TOKEN.replace(/\d{4}/g, '$& ')],
+    ['an earlier token that was not cleared', OTHER_TOKEN + PASS_TOKEN],
+  ])('ignores %s', async (_description, text) => {
+    await renderApp();
+
+    await submitReaderInput(text);
+
+    expect(getPostedBodies('/scans')).toEqual([{ token: PASS_TOKEN }]);
+  });
+
+  test.each([
+    ['after', ''],
+    ['before', PASS_TOKEN],
+  ])('ignores a second Enter %s the field is cleared', async (_description, remainingText) => {
+    await renderApp();
+
+    await submitReaderInput(PASS_TOKEN);
+    await submitReaderInput(remainingText);
+
+    expect(getPostedBodies('/scans')).toHaveLength(1);
+    expect(await screen.findByText('Valid pass')).toBeOnTheScreen();
+  });
+
+  test('looks up the same token again after 2 seconds', async () => {
+    await renderApp();
+    await submitReaderInput(PASS_TOKEN);
+
+    await advanceTime(2000);
+    await submitReaderInput(PASS_TOKEN);
+
+    expect(getPostedBodies('/scans')).toHaveLength(2);
+  });
+});
+
+describe('camera', () => {
+  test('looks up a QR reported 20 times in a second once', async () => {
+    await renderApp();
+    const { onBarcodeScanned } = screen.getByTestId('camera').props;
+
+    for (let reportCount = 0; reportCount < 20; reportCount += 1) {
+      act(() => onBarcodeScanned({ data: PASS_TOKEN }));
+      await advanceTime(50);
+    }
+
+    expect(getPostedBodies('/scans')).toHaveLength(1);
+  });
+
+  test('is unmounted while another tab is open', async () => {
+    await renderApp();
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
+    await advanceTime(0);
+
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('scans again after Back from Scan Result', async () => {
+    await renderApp();
+    await showToCamera(PASS_TOKEN);
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await advanceTime(0);
+
+    await showToCamera(PASS_TOKEN);
+
+    expect(screen).toHavePathname('/scan-result');
+  });
+
+  test('starts again with Retry after a mount error', async () => {
+    await renderApp();
+    fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'Camera in use' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  });
+});
+
+describe('without the camera permission', () => {
+  beforeEach(() => setCameraPermission(false));
+
+  test('links to the system settings', async () => {
+    await renderApp();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+
+    expect(deviceServices.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('starts the camera when the app returns with the permission', async () => {
+    await renderApp();
+
+    setCameraPermission(true);
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  });
+
+  test('looks up a typed code', async () => {
+    await renderApp();
+
+    await submitManualCode(PASS_TOKEN);
+
+    expect(await screen.findByText('Valid pass')).toBeOnTheScreen();
+  });
+
+  test('refuses a typed code with a missing digit', async () => {
+    await renderApp();
+
+    await submitManualCode(PASS_TOKEN.slice(1));
+
+    expect(screen.getByText('A code has 20 digits. This one has 19.')).toBeOnTheScreen();
+    expect(getPostedBodies('/scans')).toEqual([]);
+  });
+});
