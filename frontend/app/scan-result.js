@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ReaderField from '@/components/scanner/ReaderField';
@@ -23,9 +24,11 @@ export default function ScanResultScreen() {
   // While the next code is checked, the previous result must not be read as its answer.
   const result = isLookingUp ? null : scan?.result;
 
-  useEffect(() => {
-    if (!scan) returnToScanner();
-  }, [scan]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!scan) returnToScanner();
+    }, [scan]),
+  );
 
   function handleReaderInput(text, source) {
     const token = parseToken(text);

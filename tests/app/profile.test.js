@@ -7,7 +7,7 @@ import { buildVisit } from '@tests/support/builders/visits';
 import { mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 
-const { audioPlayer } = jest.requireMock('expo-audio');
+const { audioPlayer } = require('expo-audio');
 
 test('switches the language at once', async () => {
   await renderApp({ url: '/profile' });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
+import { Modal } from 'react-native';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppPressable from '@/components/ui/AppPressable';
@@ -19,7 +19,6 @@ import { DURATIONS } from '@/styles/theme';
 export default function SheetModal({ visible, title, onClose, footer, fill, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const isPaused = useIsPaused();
   // A native modal would be drawn above the Service Paused overlay.
   const isOpen = visible && !isPaused;
@@ -32,11 +31,13 @@ export default function SheetModal({ visible, title, onClose, footer, fill, chil
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top }]}>
+      <Animated.View
+        entering={FadeIn.duration(DURATIONS.transition)}
+        style={[styles.scrim, { paddingTop: insets.top }]}
+      >
         <AppPressable aria-hidden role="none" tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <Animated.View
           entering={FadeInDown.duration(DURATIONS.transition)}
@@ -54,7 +55,7 @@ export default function SheetModal({ visible, title, onClose, footer, fill, chil
           </Column>
           <KeyboardSpacer offset={insets.bottom} />
         </Animated.View>
-      </View>
+      </Animated.View>
     </Modal>
   );
 }

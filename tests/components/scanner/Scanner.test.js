@@ -7,7 +7,7 @@ import { getPostedBodies, mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
 
-const { setCameraPermission } = jest.requireMock('expo-camera');
+const { setCameraPermission } = require('expo-camera');
 
 async function typeWithReader(text, msPerCharacter) {
   for (let length = 1; length <= text.length; length += 1) {
