@@ -15,7 +15,7 @@ function DeviceProvider({ children }) {
 
 // The adapter uses the first matching handler, and a pattern does not replace a test's handler for the same path.
 function mockDefaultResponses({ staff, complex, directory }) {
-  mockApi.onGet(/^\/health$/).reply(200, { database: true, redis: true });
+  mockApi.onGet(/^\/health$/).reply(200, { status: 'ok', redis: true });
   mockApi.onGet(/^\/config$/).reply(() => [200, { staff, complex, serverTime: new Date().toISOString() }]);
   mockApi.onGet(/^\/directory$/).reply(200, directory);
   mockApi.onGet(/^\/passes$/).reply(() => [200, { ...buildPage([]), serverTime: new Date().toISOString() }]);
@@ -36,11 +36,13 @@ export async function renderApp({
   staff = buildStaff(),
   complex = buildComplex(),
   directory = buildDirectory(),
+  now,
 } = {}) {
   configureServices(deviceServices);
   mockDefaultResponses({ staff, complex, directory });
   if (isSignedIn) await storeSession({ staff, complex });
   const app = renderRouter('./frontend/app', { initialUrl: url, wrapper: DeviceProvider });
+  if (now) jest.setSystemTime(new Date(now));
   await advanceTime(0);
   return app;
 }
