@@ -12,6 +12,13 @@ export const { threadId } = form.dataset;
 
 let attachedPhoto = null;
 
+/** Unlike crypto.randomUUID, this also works on a page that is served without TLS. */
+function createUuid() {
+  const bytes = crypto.getRandomValues(new Uint8Array(16));
+  const digits = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return digits.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
 function updateSendButton() {
   sendButton.disabled = !socket.connected || !(textInput.value.trim() || attachedPhoto);
 }
@@ -44,7 +51,7 @@ function handleTextInput() {
 function handleSubmit(event) {
   event.preventDefault();
   sendMessage(
-    { id: crypto.randomUUID(), threadId, text: textInput.value.trim(), photo: attachedPhoto },
+    { id: createUuid(), threadId, text: textInput.value.trim(), photo: attachedPhoto },
     { uploadUrl: form.dataset.uploadUrl, csrfToken: csrfInput.value },
   );
   textInput.value = '';

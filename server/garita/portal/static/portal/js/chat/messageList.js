@@ -32,8 +32,8 @@ function mergePage(page) {
   dayLabels.forEach((label, index) => (label.hidden = label.dataset.date === dayLabels[index - 1]?.dataset.date));
 }
 
-async function fetchPage(parameters = {}) {
-  const pageDocument = await fetchDocument(`${scroller.dataset.url}?${new URLSearchParams(parameters)}`);
+async function fetchPage(subpath = '') {
+  const pageDocument = await fetchDocument(scroller.dataset.url + subpath);
   return pageDocument?.getElementById(list.id);
 }
 
@@ -48,7 +48,7 @@ export async function loadLatestMessages() {
 
 async function loadOlderMessages() {
   olderButton.disabled = true;
-  const page = await fetchPage({ before: getStoredMessages()[0].id });
+  const page = await fetchPage(`before/${getStoredMessages()[0].id}/`);
   olderButton.disabled = false;
   document.getElementById('load-error-banner').hidden = Boolean(page);
   if (page) mergePage(page);
