@@ -25,7 +25,7 @@
       {{ form.language.errors }}
     </fieldset>
     {% if form.whatsapp_username %}{% include "portal/_field.html" with field=form.whatsapp_username %}{% endif %}
-    <button class="button">{% translate "Save" %}</button>
+    <button class="button">{% translate "Save changes" %}</button>
   </form>
 
   <section class="card stack">

@@ -1,0 +1,41 @@
+import re
+from html import unescape
+
+from django.core import mail
+from django.test import Client
+from django.utils.html import strip_tags
+
+from garita.notifications.delivery import send_pending_mails
+from garita.portal.services.sign_in import SIGN_IN_LINK, create_link
+
+SIGN_IN_PATH = "/portal/sign-in/"
+
+
+def submit_link(client, url):
+    """Do what the Continue button of the link's page does."""
+    path, token = url.split("#")
+    return client.post(path, {"token": token})
+
+
+def create_resident_client(resident):
+    client = Client()
+    submit_link(client, create_link(resident=resident, link_type=SIGN_IN_LINK))
+    resident.user.refresh_from_db()
+    return client
+
+
+def is_signed_in(client):
+    return client.get("/portal/").status_code == 200
+
+
+def get_page_text(response):
+    return " ".join(unescape(strip_tags(response.text.replace("<", " <"))).split())
+
+
+def read_mails():
+    send_pending_mails()
+    return mail.outbox
+
+
+def find_link(message):
+    return re.search(r"http\S+#\S+", message.body).group()
