@@ -10,5 +10,5 @@ export function setScan(scan) {
 }
 
 useSessionStore.subscribe(({ status }) => {
-  if (status === 'signedOut') setScan(null);
+  if (status !== 'signedIn') setScan(null);
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 let isPermissionGranted = true;
 
-/** Sets the permission for later renders. A test that denies it must grant it again in afterEach. */
+/** Sets the permission for later renders. */
 export function setCameraPermission(isGranted) {
   isPermissionGranted = isGranted;
 }
