@@ -1,0 +1,3 @@
+from tests.support import ApiRequest, RouteCase
+
+ROUTE_CASES = [RouteCase("GET", "summary", lambda staff: ApiRequest("/summary"), max_queries=3)]
