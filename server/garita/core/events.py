@@ -27,11 +27,6 @@ def get_session_room(session_id: UUID) -> str:
     return f"session:{session_id}"
 
 
-def get_unit_room(unit_id: UUID) -> str:
-    """Return the room of the unit's residents."""
-    return f"unit:{unit_id}"
-
-
 def get_resident_room(resident_id: UUID) -> str:
     return f"resident:{resident_id}"
 

@@ -1,11 +1,8 @@
-from typing import TypeVar
-
 from django.db import IntegrityError, models, transaction
 from django.utils.translation import gettext as _
 
 from garita.core.errors import ApiError
-
-RecordT = TypeVar("RecordT", bound=models.Model)
+from garita.core.models import RecordT
 
 
 def insert_once(record: RecordT, *, scope: models.QuerySet[RecordT]) -> tuple[RecordT, bool]:

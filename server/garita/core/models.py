@@ -1,9 +1,11 @@
 import uuid
-from typing import Any
+from typing import Any, TypeVar
 
 from django.db import models
 
 from garita.core.search import build_search_text
+
+RecordT = TypeVar("RecordT", bound=models.Model)
 
 
 class UuidModel(models.Model):
@@ -49,3 +51,12 @@ def refresh_related_search_text(instance: models.Model) -> None:
             refresh_search_text(
                 relation.field.model._default_manager.filter(**{relation.field.name: instance}).select_related("unit")
             )
+
+
+def filter_unreferenced(records: models.QuerySet[RecordT]) -> models.QuerySet[RecordT]:
+    """Keep the records that no foreign key of any model points to."""
+    for relation in records.model._meta.get_fields(include_hidden=True):
+        if isinstance(relation, models.ManyToOneRel):
+            references = relation.field.model._default_manager.filter(**{relation.field.name: models.OuterRef("pk")})
+            records = records.filter(~models.Exists(references))
+    return records

@@ -3,11 +3,11 @@ from datetime import timedelta
 from celery import shared_task
 from celery.schedules import crontab
 from django.db import IntegrityError
-from django.db.models import Exists, ManyToOneRel, OuterRef, QuerySet
 from django.utils import timezone
 
 from config.celery import app
 from garita.complexes.models import Complex
+from garita.core.models import filter_unreferenced
 from garita.media.models import Photo
 
 UNUSED_UPLOAD_LIFETIME = timedelta(days=30)
@@ -20,7 +20,7 @@ def expire_old_photos() -> None:
         cutoff = timezone.now() - timedelta(days=complex.photo_retention_days)
         photos = complex.photos.exclude(file="").filter(created_at__lt=cutoff)
         # An upload that no record uses yet can belong to a record that is still queued on a device.
-        for photo in photos.exclude(id__in=filter_unused(photos)).iterator():
+        for photo in photos.exclude(id__in=filter_unreferenced(photos)).iterator():
             photo.file.delete()
 
 
@@ -28,22 +28,13 @@ def expire_old_photos() -> None:
 def delete_unused_uploads() -> None:
     """Delete the uploads that no record used within UNUSED_UPLOAD_LIFETIME, such as those of abandoned forms."""
     photos = Photo.objects.exclude(file="").filter(created_at__lt=timezone.now() - UNUSED_UPLOAD_LIFETIME)
-    for photo in filter_unused(photos):
+    for photo in filter_unreferenced(photos):
         try:
             # The row goes first: its foreign keys refuse the deletion if a record took the photo meanwhile.
             photo.delete()
         except IntegrityError:
             continue
         photo.file.delete(save=False)
-
-
-def filter_unused(photos: QuerySet[Photo]) -> QuerySet[Photo]:
-    """Keep the photos that no foreign key of any model points to."""
-    for relation in Photo._meta.get_fields(include_hidden=True):
-        if isinstance(relation, ManyToOneRel):
-            records = relation.field.model._default_manager.filter(**{relation.field.name: OuterRef("id")})
-            photos = photos.filter(~Exists(records))
-    return photos
 
 
 app.add_periodic_task(crontab(hour="9", minute="0"), expire_old_photos.s(), name="expire old photos")

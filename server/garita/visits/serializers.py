@@ -18,7 +18,8 @@ class PlateField(OptionalTextField):
     """Keeps letters and digits, in upper case. `max_length` applies to the result."""
 
     def to_internal_value(self, data: Any) -> str:
-        return "".join(filter(str.isalnum, super().to_internal_value(data).upper()))
+        text = OptionalTextField().run_validation(data)
+        return "".join(filter(str.isalnum, text.upper()))
 
 
 class PhotoTypesField(serializers.ListField):

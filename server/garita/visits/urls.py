@@ -6,5 +6,5 @@ urlpatterns = [
     path("visits", VisitListView.as_view()),
     path("visits/<uuid:id>", VisitView.as_view()),
     path("visits/<uuid:id>/exit", VisitExitView.as_view()),
-    path("visits/<uuid:id>/photos/<str:photo_type>", VisitPhotoView.as_view()),
+    path("visits/<uuid:id>/photos/<str:type>", VisitPhotoView.as_view()),
 ]

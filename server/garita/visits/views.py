@@ -73,11 +73,11 @@ class VisitPhotoView(VisitApiView):
     @extend_schema(
         operation_id="attachVisitPhoto",
         request=PhotoAttachmentSerializer,
-        parameters=[OpenApiParameter("photo_type", location="path", enum=Visit.PhotoType.values)],
+        parameters=[OpenApiParameter("type", location="path", enum=Visit.PhotoType.values)],
     )
-    def put(self, request: Request, id: UUID, photo_type: str) -> Response:
+    def put(self, request: Request, id: UUID, type: str) -> Response:
         """Attach a late photo and clear its missing flag. An attached photo is never replaced."""
-        if photo_type not in Visit.PhotoType.values:
+        if type not in Visit.PhotoType.values:
             raise NotFoundError
         photo = self.validate_body(PhotoAttachmentSerializer)["photo"]
-        return Response(self.get_serializer(attach_visit_photo(visit_id=id, photo_type=photo_type, photo=photo)).data)
+        return Response(self.get_serializer(attach_visit_photo(visit_id=id, photo_type=type, photo=photo)).data)

@@ -55,5 +55,5 @@ ROUTE_CASES = [
     RouteCase("POST", "visits", build_pass_entry_request, max_queries=8),
     RouteCase("POST", "visits", build_resident_entry_request, max_queries=7),
     RouteCase("POST", "visits/<uuid:id>/exit", build_exit_request, max_queries=5),
-    RouteCase("PUT", "visits/<uuid:id>/photos/<str:photo_type>", build_photo_request, max_queries=5),
+    RouteCase("PUT", "visits/<uuid:id>/photos/<str:type>", build_photo_request, max_queries=5),
 ]
