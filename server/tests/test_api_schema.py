@@ -8,7 +8,7 @@ import pytest
 import schemathesis
 from django.core import signals
 from django.core.wsgi import get_wsgi_application
-from django.db import close_old_connections
+from django.db import close_old_connections, transaction
 from drf_spectacular.generators import SchemaGenerator
 from drf_spectacular.renderers import OpenApiJsonRenderer
 from hypothesis import HealthCheck, settings
@@ -47,7 +47,9 @@ def keep_test_transaction():
 def test_generated_request_gets_a_documented_response(case, administrator):
     token = create_access_token(StaffSessionFactory(staff=administrator))
 
-    case.call_and_validate(headers={"Authorization": f"Bearer {token}"}, checks=CHECKS)
+    with transaction.atomic():
+        case.call_and_validate(headers={"Authorization": f"Bearer {token}"}, checks=CHECKS)
+        transaction.set_rollback(True)
 
 
 @parametrize_cases(ROUTE_CASES)

@@ -66,6 +66,10 @@ def test_extreme_dates_are_accepted(guard_client, path):
     assert guard_client.get(path).status_code == 200
 
 
+def test_utc_offset_outside_the_range_of_postgresql_is_refused(guard_client):
+    assert guard_client.get("/passes", {"since": "2027-07-10T00:00:00+23:00"}).status_code == 400
+
+
 @pytest.mark.parametrize("cursor", ["bz14", "cD1ub3QtYS1kYXRl", "cD0lMDA="])
 def test_forged_cursor_is_refused(guard_client, cursor):
     response = guard_client.get("/visits", {"cursor": cursor})

@@ -33,6 +33,9 @@ def convert_exception(exception: Exception) -> errors.ApiError | None:
             return errors.InvalidInputError({name: flatten_messages(detail) for name, detail in details.items()})
         case exceptions.ParseError() | django_exceptions.TooManyFieldsSent() | django_exceptions.TooManyFilesSent():
             return errors.MalformedRequestError()
+        case db.DataError():
+            # Python accepts some values that PostgreSQL does not, such as the UTC offset +23:00.
+            return errors.MalformedRequestError()
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             return errors.NotAuthenticatedError()
         case exceptions.PermissionDenied() | django_exceptions.PermissionDenied():
