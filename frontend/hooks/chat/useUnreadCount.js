@@ -1,3 +1,5 @@
+import { useUnreadSummary } from './useUnreadSummary';
+
 export function useUnreadCount() {
-  return 0;
+  return useUnreadSummary().unreadCount;
 }

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useIsPaused } from '@/hooks/realtime/useIsPaused';
+import { useFeatures } from '@/hooks/ui/useFeatures';
+import { CHAT_KEYS, fetchUnreadSummary } from '@/services/api/chat';
+
+const EMPTY_SUMMARY = { unreadCount: 0, threadCount: 0, latestMessage: null };
+
+export function useUnreadSummary() {
+  const { hasChat } = useFeatures();
+  const isPaused = useIsPaused();
+  const { data } = useQuery({ queryKey: CHAT_KEYS.unread, queryFn: fetchUnreadSummary, enabled: hasChat && !isPaused });
+
+  return hasChat && data ? data : EMPTY_SUMMARY;
+}
