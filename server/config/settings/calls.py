@@ -5,6 +5,9 @@ from .environment import env
 CALL_RING_TIMEOUT = timedelta(seconds=30)
 CALL_MAX_DURATION = timedelta(minutes=10)
 
+# A phone call occupies a worker until it ends, so it has its own queue.
+CELERY_TASK_ROUTES = {"garita.calls.tasks.place_phone_call": {"queue": "calls"}}
+
 # The operator's coturn. Without it, an app call connects only between devices that reach each other directly.
 TURN_URLS = env.list("TURN_URLS", default=[])
 TURN_SECRET = env.str("TURN_SECRET") if TURN_URLS else ""

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from garita.calls import views
+
+urlpatterns = [
+    path("calls", views.CallListView.as_view()),
+    path("calls/<uuid:id>", views.CallDetailView.as_view()),
+    path("calls/<uuid:id>/end", views.CallEndView.as_view()),
+]
