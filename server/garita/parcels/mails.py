@@ -10,7 +10,7 @@ from garita.parcels.models import Parcel
 
 
 def notify_recipient(parcel: Parcel) -> None:
-    with translation.override(parcel.resident.language or parcel.complex.language):
+    with translation.override(parcel.resident.get_language(parcel.complex)):
         queue_mail(recipient=parcel.resident.email, content=build_arrival_content(parcel))
 
 
