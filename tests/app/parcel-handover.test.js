@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { setIsOnline } from '@/stores/connectionStore';
 import { buildResident } from '@tests/support/builders/directory';
 import { buildDeliveredParcel, buildParcel } from '@tests/support/builders/parcels';
+import { pressButton } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
-import { mockParcels, pressControl } from '@tests/support/parcels';
+import { mockParcels } from '@tests/support/parcels';
 import { renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
 
@@ -38,8 +39,8 @@ test("one scan on Home and two taps hand over the unit's parcels, and return to 
   const app = await renderApp();
 
   await submitReaderInput(TOKEN);
-  await pressControl('button', 'Hand over parcels');
-  await pressControl('button', 'Hand over 3 packages');
+  await pressButton('Hand over parcels');
+  await pressButton('Hand over 3 packages');
 
   expect([AMAZON_PATH, DHL_PATH].flatMap(getPostedBodies)).toEqual([{ qrToken: TOKEN }, { qrToken: TOKEN }]);
   expect(screen.getByText('3 packages handed to Ana Ruiz')).toBeOnTheScreen();
@@ -50,7 +51,7 @@ test("one scan on Home and two taps hand over the unit's parcels, and return to 
 test('a handover that started from the list stays open for the next resident', async () => {
   await renderSelection();
 
-  await pressControl('button', 'Hand over 3 packages');
+  await pressButton('Hand over 3 packages');
 
   expect(screen.getByText("Scan the resident's QR")).toBeOnTheScreen();
 });
@@ -58,8 +59,8 @@ test('a handover that started from the list stays open for the next resident', a
 test('leaves a deselected parcel pending', async () => {
   await renderSelection();
 
-  await pressControl('checkbox', /Amazon/);
-  await pressControl('button', 'Hand over 1 package');
+  await pressButton(/Amazon/, 'checkbox');
+  await pressButton('Hand over 1 package');
 
   expect(getPostedBodies(AMAZON_PATH)).toEqual([]);
   expect(getPostedBodies(DHL_PATH)).toHaveLength(1);
@@ -74,7 +75,7 @@ test('says when another gate holds a parcel', async () => {
 test("refuses the QR of a resident outside the parcel's unit", async () => {
   mockScannedResident({ unitId: 'unit-b202' });
   await renderApp({ url: '/parcels/amazon' });
-  await pressControl('button', 'Hand over');
+  await pressButton('Hand over');
 
   await submitReaderInput(TOKEN);
 
@@ -102,7 +103,7 @@ test('a partial failure says which parcels were handed over', async () => {
   mockApi.onPost(DHL_PATH).reply(409, { code: 'parcel_not_pending', message: 'Already collected' });
   await renderSelection();
 
-  await pressControl('button', 'Hand over 3 packages');
+  await pressButton('Hand over 3 packages');
 
   expect(screen.getByText('1 of 2 parcels was handed over')).toBeOnTheScreen();
   expect(screen.getByRole('summary', { name: /Amazon/ })).toHaveTextContent(/Handed over/);
@@ -113,10 +114,10 @@ test('a partial failure says which parcels were handed over', async () => {
 test('Retry completes a handover after a server error', async () => {
   mockApi.onPost(DHL_PATH).reply(500);
   await renderSelection();
-  await pressControl('button', 'Hand over 3 packages');
+  await pressButton('Hand over 3 packages');
   mockApi.onPost(DHL_PATH).reply(200, buildDeliveredParcel({ id: 'dhl' }));
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(screen.getByText('3 packages handed to Ana Ruiz')).toBeOnTheScreen();
 });

@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useCourierStore } from '@/stores/courierStore';
 import { buildParcel } from '@tests/support/builders/parcels';
+import { chooseOption, pressButton, typeText } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
-import { chooseUnit, enterText, mockParcels, pressControl } from '@tests/support/parcels';
+import { mockParcels } from '@tests/support/parcels';
 import { takePhoto } from '@tests/support/photos';
 import { renderApp } from '@tests/support/renderApp';
 
@@ -17,8 +18,8 @@ beforeEach(() => {
 
 async function renderCompletedForm() {
   await renderApp({ url: '/parcel-intake' });
-  await pressControl('radio', 'DHL');
-  await chooseUnit('B-202');
+  await pressButton('DHL', 'radio');
+  await chooseOption(/^Unit/, /B-202/);
 }
 
 async function scanLabelWithReader(label) {
@@ -28,10 +29,10 @@ async function scanLabelWithReader(label) {
 
 test("saves a parcel for a unit's only resident, and closes the form", async () => {
   await renderCompletedForm();
-  await enterText('Tracking number', 'LOCAL-77');
-  await pressControl('button', 'Packages: one more');
+  await typeText('Tracking number', 'LOCAL-77');
+  await pressButton('Packages: one more');
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(getPostedBodies('/parcels')).toMatchObject([
     {
@@ -49,9 +50,9 @@ test("saves a parcel for a unit's only resident, and closes the form", async () 
 
 test('sends and stores only the fact that a courier password was used', async () => {
   await renderCompletedForm();
-  await enterText('Courier password', 'tulipan');
+  await typeText('Courier password', 'tulipan');
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(getPostedBodies('/parcels')).toMatchObject([{ courierPasswordUsed: true }]);
   const storageWrites = JSON.stringify(AsyncStorage.multiSet.mock.calls);
@@ -64,7 +65,7 @@ test('sends the key of the package photo', async () => {
   await renderCompletedForm();
   await takePhoto('Package photo');
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(getPostedBodies('/parcels')).toMatchObject([{ photoKey: 'photo-1' }]);
 });
@@ -89,7 +90,7 @@ test("a reader's second scan replaces the first", async () => {
 
 test("the camera reads the tracking number from a label's QR", async () => {
   await renderApp({ url: '/parcel-intake' });
-  await pressControl('button', 'Scan the label');
+  await pressButton('Scan the label');
 
   await act(async () =>
     fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data: '{"id":"40000000003","t":"lm"}' }),
@@ -101,22 +102,22 @@ test("the camera reads the tracking number from a label's QR", async () => {
 test('warns about a tracking number that is already pending, and still saves', async () => {
   mockParcels([buildParcel({ tracking: 'TBA300412978' })]);
   await renderCompletedForm();
-  await enterText('Tracking number', 'tba 300412978');
+  await typeText('Tracking number', 'tba 300412978');
   expect(screen.getByText('This number is already pending')).toBeOnTheScreen();
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(getPostedBodies('/parcels')).toHaveLength(1);
 });
 
 test('"Save and receive another" starts a new parcel that keeps only the courier', async () => {
   await renderCompletedForm();
-  await enterText('Tracking number', '4410028876');
-  await enterText('Courier password', 'tulipan');
+  await typeText('Tracking number', '4410028876');
+  await typeText('Courier password', 'tulipan');
 
-  await pressControl('button', 'Save and receive another');
-  await chooseUnit('B-202');
-  await pressControl('button', 'Save and receive another');
+  await pressButton('Save and receive another');
+  await chooseOption(/^Unit/, /B-202/);
+  await pressButton('Save and receive another');
 
   const [firstBody, secondBody] = getPostedBodies('/parcels');
   expect(secondBody).toMatchObject({ courier: 'DHL', tracking: '', courierPasswordUsed: false });
@@ -126,12 +127,12 @@ test('"Save and receive another" starts a new parcel that keeps only the courier
 
 test('offers a typed courier as a chip for the next parcel', async () => {
   await renderCompletedForm();
-  await pressControl('radio', 'Other…');
-  await enterText('Courier name', ' Moto Express ');
-  await pressControl('button', 'Use this name');
-  await pressControl('button', 'Save and notify');
+  await pressButton('Other…', 'radio');
+  await typeText('Courier name', ' Moto Express ');
+  await pressButton('Use this name');
+  await pressButton('Save and notify');
 
-  await pressControl('button', 'Receive Parcel');
+  await pressButton('Receive Parcel');
 
   expect(screen.getByRole('radio', { name: 'Moto Express' })).not.toBeChecked();
 });
@@ -139,7 +140,7 @@ test('offers a typed courier as a chip for the next parcel', async () => {
 test('marks the missing fields and sends nothing', async () => {
   await renderApp({ url: '/parcel-intake' });
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(screen.getByText('Choose a courier')).toBeOnTheScreen();
   expect(screen.getByText('Choose the unit')).toBeOnTheScreen();
@@ -148,9 +149,9 @@ test('marks the missing fields and sends nothing', async () => {
 
 test('clears the recipient when the unit changes', async () => {
   await renderCompletedForm();
-  await chooseUnit('A-101');
+  await chooseOption(/^Unit/, /A-101/);
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(screen.getByText('Choose the recipient')).toBeOnTheScreen();
 });
@@ -159,9 +160,9 @@ test.each(['0', '', '1.5', '9400100000000000000006', 'TBA300412978'])(
   'refuses the count "%s" at its field',
   async (count) => {
     await renderCompletedForm();
-    await enterText('Packages', count);
+    await typeText('Packages', count);
 
-    await pressControl('button', 'Save and notify');
+    await pressButton('Save and notify');
 
     expect(screen.getByText('Enter 1 to 99')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'DHL' })).toBeChecked();
@@ -176,7 +177,7 @@ test("shows the server's refusal of the recipient, and keeps the form", async ()
     .reply(400, { code: 'validation_error', message: 'Refused', fields: { residentId: [message] } });
   await renderCompletedForm();
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Unit: B-202' })).toBeOnTheScreen();
@@ -186,7 +187,7 @@ test('tells the guard when the recipient has no email', async () => {
   mockApi.onPost('/parcels').reply(201, buildParcel({ recipientHasEmail: false }));
   await renderCompletedForm();
 
-  await pressControl('button', 'Save and notify');
+  await pressButton('Save and notify');
 
   expect(screen.getByText(/has no email/)).toBeOnTheScreen();
 });
@@ -195,18 +196,18 @@ test('lists a parcel that was saved without a connection as not synced', async (
   mockApi.onPost('/parcels').networkError();
   await renderCompletedForm();
 
-  await pressControl('button', 'Save and notify');
-  await pressControl('tab', 'Parcels');
+  await pressButton('Save and notify');
+  await pressButton('Parcels', 'tab');
 
   expect(screen.getByRole('button', { name: /B-202 · Priya Nair/ })).toHaveTextContent(/Not synced/);
 });
 
 test('restores an unsaved form', async () => {
   await renderCompletedForm();
-  await enterText('Tracking number', 'LOCAL-77');
+  await typeText('Tracking number', 'LOCAL-77');
 
-  await pressControl('button', 'Back');
-  await pressControl('button', 'Receive Parcel');
+  await pressButton('Back');
+  await pressButton('Receive Parcel');
 
   expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('LOCAL-77');
 });

@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { setIsOnline } from '@/stores/connectionStore';
 import { buildStaff } from '@tests/support/builders/config';
 import { buildParcel, buildReassignedParcel } from '@tests/support/builders/parcels';
+import { chooseOption, pressButton, typeText } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
-import { chooseUnit, enterText, mockParcels, pressControl } from '@tests/support/parcels';
+import { mockParcels } from '@tests/support/parcels';
 import { renderApp } from '@tests/support/renderApp';
 
 const REASSIGN_PATH = '/parcels/parcel-1/reassign';
@@ -20,15 +21,15 @@ beforeEach(() => {
 
 async function renderCompletedForm() {
   await renderApp({ url: '/parcels/parcel-1', staff: buildStaff({ role: 'admin' }) });
-  await pressControl('button', 'Reassign');
-  await chooseUnit('B-202');
-  await enterText('Reason', 'Wrong tower');
+  await pressButton('Reassign');
+  await chooseOption(/^Unit/, /B-202/);
+  await typeText('Reason', 'Wrong tower');
 }
 
 test('reassigns the parcel and returns to its history', async () => {
   await renderCompletedForm();
 
-  await pressControl('button', 'Reassign and notify');
+  await pressButton('Reassign and notify');
 
   expect(getPostedBodies(REASSIGN_PATH)).toEqual([
     { unitId: 'unit-b202', residentId: 'resident-priya', reason: 'Wrong tower' },
@@ -38,9 +39,9 @@ test('reassigns the parcel and returns to its history', async () => {
 
 test('requires 5 characters of reason after trimming', async () => {
   await renderCompletedForm();
-  await enterText('Reason', '  typo  ');
+  await typeText('Reason', '  typo  ');
 
-  await pressControl('button', 'Reassign and notify');
+  await pressButton('Reassign and notify');
 
   expect(screen.getByText('Give a reason of at least 5 characters')).toBeOnTheScreen();
   expect(getPostedBodies(REASSIGN_PATH)).toEqual([]);
@@ -48,11 +49,10 @@ test('requires 5 characters of reason after trimming', async () => {
 
 test('requires a different recipient', async () => {
   await renderCompletedForm();
-  await chooseUnit('A-101');
-  await pressControl('button', /^Recipient/);
-  await pressControl('radio', /Ana Ruiz/);
+  await chooseOption(/^Unit/, /A-101/);
+  await chooseOption(/^Recipient/, /Ana Ruiz/);
 
-  await pressControl('button', 'Reassign and notify');
+  await pressButton('Reassign and notify');
 
   expect(screen.getByText('Choose someone else')).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ test("keeps the form and shows the server's refusal", async () => {
   mockApi.onPost(REASSIGN_PATH).reply(409, { code: 'parcel_not_pending', message: 'Already collected' });
   await renderCompletedForm();
 
-  await pressControl('button', 'Reassign and notify');
+  await pressButton('Reassign and notify');
 
   expect(screen.getByText('Already collected')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong tower');

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import ChipGroup from '@/components/ui/ChipGroup';
 import QueryList from '@/components/ui/QueryList';
@@ -12,14 +11,12 @@ import { decodeLabel } from '@/utils/trackingNumber';
 
 import ParcelRow from './ParcelRow';
 
-const SEARCH_DELAY_MS = 250;
-
 export default function ParcelList({ selectedId, onSelect }) {
   const { t } = useTranslation('parcels');
   const [filter, setFilter] = useState('pending');
   const [searchText, setSearchText] = useState('');
-  const [q] = useDebounce(decodeLabel(searchText).trim(), SEARCH_DELAY_MS);
-  const parcelsQuery = useParcels({ status: filter === 'all' ? undefined : filter, q: q || undefined });
+  const q = decodeLabel(searchText.trim());
+  const parcelsQuery = useParcels({ status: filter === 'all' ? undefined : filter, q });
   const { pendingParcelCount } = useSummary();
 
   const filterOptions = [

@@ -1,7 +1,7 @@
 import { useRecordList } from '@/hooks/sync/useRecordList';
 import { matchesSearch } from '@/utils/searchText';
 
-/** Lists parcels, unsent ones included. An undefined filter matches every parcel. */
+/** Lists parcels, unsent ones included. An empty filter matches every parcel. */
 export function useParcels({ status, unitId, q }) {
   return useRecordList({
     resource: 'parcels',

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { setIsOnline } from '@/stores/connectionStore';
 import { buildDeliveredParcel, buildParcel, buildReassignedParcel } from '@tests/support/builders/parcels';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { mockApi } from '@tests/support/mockApi';
-import { enterText, mockParcels, pressControl } from '@tests/support/parcels';
+import { mockParcels } from '@tests/support/parcels';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 
 async function renderList(parcels) {
@@ -12,7 +13,7 @@ async function renderList(parcels) {
 }
 
 async function searchParcels(text) {
-  await enterText('Unit or tracking number', text);
+  await typeText('Unit or tracking number', text);
   await advanceTime(500);
   await advanceTime(0);
 }
@@ -24,7 +25,7 @@ test.each([
 ])('the filter %s lists %j', async (filterName, expectedCouriers) => {
   await renderList([buildParcel({ tracking: '' }), buildDeliveredParcel({ id: 'dhl', courier: 'DHL', tracking: '' })]);
 
-  await pressControl('radio', filterName);
+  await pressButton(filterName, 'radio');
 
   const courierTexts = await screen.findAllByText(/Amazon|DHL/);
   expect(courierTexts.map((text) => text.props.children)).toEqual(expectedCouriers);
@@ -72,7 +73,7 @@ test('says when a search has no match', async () => {
 test('an empty list leads to the intake', async () => {
   const app = await renderList([]);
 
-  await pressControl('button', 'Receive Parcel');
+  await pressButton('Receive Parcel');
 
   expect(app.getPathname()).toBe('/parcel-intake');
 });
@@ -80,7 +81,7 @@ test('an empty list leads to the intake', async () => {
 test('a row opens the parcel', async () => {
   const app = await renderList([buildParcel()]);
 
-  await pressControl('button', /A-101/);
+  await pressButton(/A-101/);
 
   expect(app.getPathname()).toBe('/parcels/parcel-1');
 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildComplex, buildStaff } from '@tests/support/builders/config';
 import { buildDeliveredParcel, buildParcel, buildReassignedParcel } from '@tests/support/builders/parcels';
-import { mockParcels, pressControl } from '@tests/support/parcels';
+import { pressButton } from '@tests/support/interactions';
+import { mockParcels } from '@tests/support/parcels';
 import { renderApp } from '@tests/support/renderApp';
 
 async function renderDetail(parcel, options) {
@@ -56,7 +57,7 @@ test('offers Reassign to a guard with parcel.reassign', async () => {
 test('opens the Call screen with the recipient chosen', async () => {
   const app = await renderDetail(buildParcel());
 
-  await pressControl('button', 'Call');
+  await pressButton('Call');
 
   expect(app.getPathname()).toBe('/call');
   expect(app.getSearchParams()).toEqual({ unitId: 'unit-a101', residentId: 'resident-ana' });
