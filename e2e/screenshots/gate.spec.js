@@ -39,6 +39,7 @@ test('Sign-in', async ({ page }) => {
 
 test('Home and Profile', async ({ page }) => {
   await signIn(page);
+  await expect(page.locator('video')).toHaveJSProperty('videoWidth', 640);
   await captureScreen(page, 'home');
 
   await page.getByRole('button', { name: 'Type code' }).click();

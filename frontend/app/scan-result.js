@@ -44,7 +44,7 @@ export default function ScanResultScreen() {
           <ScanDetails result={result} />
         </>
       ) : (
-        <StatusHero tone="neutral" icon="hourglass" title={t('checking')} />
+        <StatusHero fill tone="neutral" icon="hourglass" title={t('checking')} />
       )}
     </Screen>
   );

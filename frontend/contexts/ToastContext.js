@@ -24,6 +24,7 @@ export function ToastProvider({ children }) {
     }
 
     return {
+      hideToast: () => setToast(null),
       showInfo: (message) => showToast(message, 'brand', NotificationFeedbackType.Success),
       showSuccess: (message) => showToast(message, 'success', NotificationFeedbackType.Success),
       showWarning: (message) => showToast(message, 'warning', NotificationFeedbackType.Warning),
@@ -38,7 +39,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `showInfo`, `showSuccess`, `showWarning` and `showError`, each of which takes a message. */
+/** Returns `showInfo`, `showSuccess`, `showWarning` and `showError`, each of which takes a message, and `hideToast`. */
 export function useToast() {
   return useContext(ToastActionsContext);
 }

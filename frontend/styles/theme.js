@@ -51,6 +51,7 @@ export const SIZES = {
   logo: 112,
   viewfinder: 240,
   messageWidth: 320,
+  listWidth: 360,
   formWidth: 560,
   shortWindowHeight: 720,
   tabletWidth: 768,
@@ -83,6 +84,7 @@ export const TYPOGRAPHY = {
   },
   caption: createTextStyle(FONTS.regular, 12, 16, COLORS.textSecondary),
   pill: createTextStyle(FONTS.bold, 12, 16),
+  tileLabel: createTextStyle(FONTS.semibold, 13, 18),
   secondary: createTextStyle(FONTS.regular, 14, 20, COLORS.textSecondary),
   secondaryStrong: createTextStyle(FONTS.semibold, 14, 20),
   body: createTextStyle(FONTS.regular, 16, 22),
@@ -92,4 +94,5 @@ export const TYPOGRAPHY = {
   title: { ...createTextStyle(FONTS.extrabold, 24, 30), letterSpacing: -0.4 },
   stat: { ...createTextStyle(FONTS.extrabold, 28, 32), letterSpacing: -0.4 },
   hero: { ...createTextStyle(FONTS.extrabold, 34, 40), letterSpacing: -0.6 },
+  display: { ...createTextStyle(FONTS.extrabold, 48, 56), letterSpacing: -1 },
 };

@@ -20,11 +20,11 @@ test.each([
   ['formatTimeOrDay', '2027-07-10T15:05:00Z', '09:05', '09:05'],
   ['formatTimeOrMoment', '2027-07-10T04:00:00Z', 'yesterday, 22:00', 'ayer, 22:00'],
   ['formatAge', '2027-07-10T20:31:00Z', 'Now', 'Ahora'],
-  ['formatAge', '2027-07-10T20:18:00Z', '12 min', '12 min'],
-  ['formatAge', '2027-07-10T15:05:00Z', '5 h', '5 h'],
-  ['formatAge', '2027-07-04T18:00:00Z', '6 days', '6 días'],
-  ['formatDuration', '2027-07-10T18:05:00Z', '2 h 25 min', '2 h 25 min'],
-  ['formatDuration', '2027-07-09T18:00:00Z', '1 day', '1 día'],
+  ['formatAge', '2027-07-10T20:18:00Z', '12\u00a0min', '12\u00a0min'],
+  ['formatAge', '2027-07-10T15:05:00Z', '5\u00a0h', '5\u00a0h'],
+  ['formatAge', '2027-07-04T18:00:00Z', '6\u00a0days', '6\u00a0días'],
+  ['formatDuration', '2027-07-10T18:05:00Z', '2\u00a0h\u00a025\u00a0min', '2\u00a0h\u00a025\u00a0min'],
+  ['formatDuration', '2027-07-09T18:00:00Z', '1\u00a0day', '1\u00a0día'],
   ['getDayKey', '2027-07-11T05:30:00Z', '2027-07-10', '2027-07-10'],
 ])("%s(%s) is '%s' or '%s' in the complex's time zone", (formatterName, value, expectedEnglish, expectedSpanish) => {
   expect(createFormatters('en')[formatterName](value)).toBe(expectedEnglish);

@@ -13,6 +13,7 @@ import FormScreen from '@/components/ui/FormScreen';
 import Note from '@/components/ui/Note';
 import PasswordField from '@/components/ui/PasswordField';
 import TextField from '@/components/ui/TextField';
+import { useIsTablet } from '@/hooks/ui/useIsTablet';
 import { isConnectionError } from '@/services/api/errors';
 import { signIn } from '@/services/session';
 
@@ -20,6 +21,7 @@ const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\s*$/;
 
 export default function SignInScreen() {
   const { t } = useTranslation('auth');
+  const isTablet = useIsTablet();
   const { control, handleSubmit, setFocus } = useForm({ defaultValues: { email: '', password: '' } });
   const { isSubmitting } = useFormState({ control });
   const [signInError, setSignInError] = useState(null);
@@ -30,7 +32,7 @@ export default function SignInScreen() {
     return signIn({ email: email.trim(), password }).catch(setSignInError);
   });
 
-  const footer = (
+  const actions = (
     <>
       <Button
         label={signInError && isConnectionError(signInError) ? t('tryAgain') : t('signIn')}
@@ -42,7 +44,7 @@ export default function SignInScreen() {
   );
 
   return (
-    <FormScreen centered control={control} footer={footer}>
+    <FormScreen centered control={control} footer={!isTablet && actions}>
       <BrandHeader />
       <Card>
         <AppText variant="heading">{t('title')}</AppText>
@@ -72,6 +74,7 @@ export default function SignInScreen() {
         />
         <SignInBanner error={signInError} />
       </Card>
+      {isTablet && actions}
     </FormScreen>
   );
 }

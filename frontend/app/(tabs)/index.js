@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import InsideNowList from '@/components/access/InsideNowList';
 import UnreadChatBanner from '@/components/chat/UnreadChatBanner';
@@ -7,7 +8,6 @@ import HomeScanner from '@/components/home/HomeScanner';
 import QuickActions from '@/components/home/QuickActions';
 import SummaryCounts from '@/components/home/SummaryCounts';
 import Column from '@/components/ui/Column';
-import Row from '@/components/ui/Row';
 import Screen from '@/components/ui/Screen';
 import Scroller from '@/components/ui/Scroller';
 import SectionLabel from '@/components/ui/SectionLabel';
@@ -18,34 +18,31 @@ import styles from '@/styles/app/(tabs)/index.styles';
 export default function HomeScreen() {
   const { t } = useTranslation('home');
   const { hasAccess, hasChat } = useFeatures();
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const hasActivityPane = useIsTablet() && hasAccess;
+  const isLandscape = width > height;
+  const chatBanner = hasChat && <UnreadChatBanner />;
 
-  if (isTablet && hasAccess) {
-    return (
-      <Screen task="brand">
-        <Row gap="lg" align="stretch" style={styles.panes}>
-          <Scroller style={styles.scannerPane}>
-            <HomeHeader />
-            <HomeScanner />
-            <QuickActions />
-          </Scroller>
-          <Column style={styles.activityPane}>
-            {hasChat && <UnreadChatBanner />}
+  // The scanner keeps its position in the tree in every layout, so that rotation does not reset it.
+  return (
+    <Screen task="brand">
+      <Column fill gap="lg" style={isLandscape && styles.sideBySide}>
+        <Scroller style={styles.scannerPane}>
+          <HomeHeader />
+          {!hasActivityPane && chatBanner}
+          <HomeScanner />
+          {!hasActivityPane && <SummaryCounts />}
+          <QuickActions />
+        </Scroller>
+        {hasActivityPane && (
+          <Column style={isLandscape ? styles.rightPane : styles.bottomPane}>
+            {chatBanner}
             <SummaryCounts />
             <SectionLabel style={styles.sectionLabel}>{t('insideNow')}</SectionLabel>
             <InsideNowList />
           </Column>
-        </Row>
-      </Screen>
-    );
-  }
-  return (
-    <Screen scroll task="brand">
-      <HomeHeader />
-      {hasChat && <UnreadChatBanner />}
-      <HomeScanner />
-      <SummaryCounts />
-      <QuickActions />
+        )}
+      </Column>
     </Screen>
   );
 }

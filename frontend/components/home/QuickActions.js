@@ -12,7 +12,7 @@ function QuickAction({ icon, tone, label, href }) {
   return (
     <Card aria-label={label} onPress={() => router.navigate(href)} style={styles.card}>
       <IconTile variant="filled" icon={icon} tone={tone} />
-      <AppText variant="secondaryStrong" align="center">
+      <AppText variant="tileLabel" align="center">
         {label}
       </AppText>
     </Card>

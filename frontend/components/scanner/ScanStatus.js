@@ -10,7 +10,7 @@ const APPEARANCE_BY_STATE = {
   valid: { tone: 'success', icon: 'checkmark' },
   resident: { tone: 'access', icon: 'home' },
   expired: { tone: 'danger', icon: 'close' },
-  used: { tone: 'danger', icon: 'remove' },
+  used: { tone: 'danger', icon: 'close' },
   revoked: { tone: 'danger', icon: 'ban' },
   not_yet_valid: { tone: 'warning', icon: 'time-outline' },
   wrong_complex: { tone: 'danger', icon: 'business' },
@@ -40,7 +40,7 @@ export default function ScanStatus({ result }) {
   }, [title, message]);
 
   return (
-    <StatusHero {...APPEARANCE_BY_STATE[state]} title={title} message={message}>
+    <StatusHero fill {...APPEARANCE_BY_STATE[state]} title={title} message={message}>
       {openVisit && <StatusPill label={t('result.insideSince', { time: formatTimeOrMoment(openVisit.entryAt) })} />}
       {isOffline && (
         <StatusPill

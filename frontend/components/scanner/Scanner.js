@@ -24,6 +24,8 @@ export default function Scanner({ onScan, mode = 'token', hint, busy, inModal })
   const isActive = useIsScannerActive(inModal);
   const cameraAccess = useCameraAccess();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  // The camera unmounts after each scan, and the torch must be on again for the next one.
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const [isManualEntryOpen, setIsManualEntryOpen] = useState(false);
   const isCameraOff = cameraAccess === 'denied' || hasCameraFailed;
   const isListening = isActive && !isManualEntryOpen;
@@ -44,7 +46,13 @@ export default function Scanner({ onScan, mode = 'token', hint, busy, inModal })
   return (
     <LinearGradient colors={[isCameraOff ? COLORS.card : COLORS.raised, COLORS.card]} style={styles.scanner}>
       {isListening && cameraAccess === 'granted' && !hasCameraFailed && (
-        <ScannerCamera mode={mode} onScan={handleInput} onMountError={() => setHasCameraFailed(true)} />
+        <ScannerCamera
+          mode={mode}
+          isTorchOn={isTorchOn}
+          onTorchChange={setIsTorchOn}
+          onScan={handleInput}
+          onMountError={() => setHasCameraFailed(true)}
+        />
       )}
       {isCameraOff ? (
         <CameraOffNotice

@@ -1,5 +1,4 @@
 import { CameraView } from 'expo-camera';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,10 +14,9 @@ const SETTINGS_BY_MODE = {
   },
 };
 
-export default function ScannerCamera({ mode, onScan, onMountError }) {
+export default function ScannerCamera({ mode, isTorchOn, onTorchChange, onScan, onMountError }) {
   const { t } = useTranslation('scanner');
   const facing = usePreferencesStore((state) => state.cameraFacing);
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const isBackCamera = facing === 'back';
 
   return (
@@ -39,7 +37,7 @@ export default function ScannerCamera({ mode, onScan, onMountError }) {
           label={t('camera.torch')}
           variant={isTorchOn ? 'filled' : 'outline'}
           disabled={!isBackCamera}
-          onPress={() => setIsTorchOn(!isTorchOn)}
+          onPress={() => onTorchChange(!isTorchOn)}
         />
         <IconButton
           icon="camera-reverse-outline"

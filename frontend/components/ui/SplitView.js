@@ -11,7 +11,9 @@ export default function SplitView({ list, detail, placeholder }) {
 
   return (
     <Row gap="lg" align="stretch" style={styles.container}>
-      <Column fill>{list}</Column>
+      <Column fill style={isTablet && styles.list}>
+        {list}
+      </Column>
       {isTablet && (
         <Column fill style={styles.detail}>
           {detail || <EmptyState tone="neutral" {...placeholder} />}

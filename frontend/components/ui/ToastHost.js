@@ -31,7 +31,11 @@ export default function ToastHost() {
         style={[styles.toast, { borderColor: TONES[toast.tone].border }]}
       >
         <Icon name={ICON_BY_TONE[toast.tone]} size="lg" tone={toast.tone} />
-        <AppText variant="secondaryStrong" style={styles.message}>
+        <AppText
+          variant="secondaryStrong"
+          numberOfLines={toast.tone === 'danger' ? undefined : 2}
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
       </Animated.View>

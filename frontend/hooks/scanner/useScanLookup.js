@@ -15,10 +15,12 @@ function fetchScanResult(token) {
 
 /** Returns `lookUpScan(token)`, which opens Scan Result. Of overlapping lookups, only the latest is shown. */
 export function useScanLookup() {
-  const { showError } = useToast();
+  const { showError, hideToast } = useToast();
   const { mutate, isPending } = useMutation({ mutationFn: fetchScanResult, gcTime: 0 });
 
   function handleSuccess(result, token) {
+    // The previous entry's green toast must not sit above a refusal.
+    hideToast();
     setScan({ token, result });
     router.navigate('/scan-result');
     playFeedback(isAcceptedState(result.state) ? 'valid' : 'refused');

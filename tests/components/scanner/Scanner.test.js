@@ -111,6 +111,17 @@ describe('camera', () => {
     expect(screen).toHavePathname('/scan-result');
   });
 
+  test('keeps the torch on for the next scan', async () => {
+    await renderApp();
+    fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+    await showToCamera(PASS_TOKEN);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Scan another' }));
+    await advanceTime(0);
+
+    expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
+  });
+
   test('starts again with Retry after a mount error', async () => {
     await renderApp();
     fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'Camera in use' });

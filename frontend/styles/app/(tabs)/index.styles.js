@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '@/styles/theme';
 
 export default StyleSheet.create({
-  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   scannerPane: { flex: 1 },
-  activityPane: { width: '42%', minWidth: SIZES.messageWidth },
+  rightPane: { width: '42%', minWidth: SIZES.listWidth },
+  bottomPane: { height: '44%' },
   sectionLabel: { marginTop: SPACING.sm },
 });

@@ -6,7 +6,7 @@ export default StyleSheet.create({
   area: { flex: 1, minHeight: SIZES.button, alignItems: 'center', justifyContent: 'center' },
   frame: {
     position: 'absolute',
-    height: '64%',
+    height: '54%',
     minHeight: SIZES.button,
     maxHeight: SIZES.viewfinder,
     aspectRatio: 1,

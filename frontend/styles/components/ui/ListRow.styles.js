@@ -15,5 +15,5 @@ export default StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   tags: { marginTop: SPACING.xxs },
-  action: { paddingRight: SPACING.md },
+  action: { marginLeft: -SPACING.xs, paddingRight: SPACING.md },
 });

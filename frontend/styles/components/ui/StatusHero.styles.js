@@ -12,6 +12,7 @@ export default StyleSheet.create({
     borderWidth: SIZES.border,
     overflow: 'hidden',
   },
+  fill: { flexGrow: 1, justifyContent: 'center' },
   compact: { gap: SPACING.xs, paddingVertical: SPACING.md },
   text: { alignSelf: 'stretch', textAlign: 'center' },
 });
