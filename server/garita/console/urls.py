@@ -1,4 +1,11 @@
-from django.contrib import admin
-from django.urls import path
+from django.urls import include, path
 
-urlpatterns = [path("", admin.site.urls)]
+from garita.console.site import site
+from garita.console.views.passwords import request_password_link, set_password
+
+urlpatterns = [
+    path("password/", request_password_link, name="admin_password_reset"),
+    path("password/<uuid:user_id>/", set_password, name="admin_password_set"),
+    path("language/", include("django.conf.urls.i18n")),
+    path("", site.urls),
+]

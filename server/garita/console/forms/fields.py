@@ -1,0 +1,56 @@
+"""Contact fields that the roster import and the console's forms read in the same way."""
+
+import re
+from typing import Any
+
+import phonenumbers
+from django import forms
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext_lazy as _
+from unfold.widgets import UnfoldAdminEmailInputWidget, UnfoldAdminTextInputWidget
+
+from garita.accounts.models import User
+from garita.complexes.validators import validate_whatsapp_username
+
+MAX_EMAIL_LENGTH = 254
+# Any other character marks an extension, a second number or scientific notation, which the parser would misread.
+PHONE_PATTERN = re.compile(r"'?[\d\s+().\u2010-\u2015-]+")
+FORMER_MEXICAN_MOBILE_PATTERN = re.compile(r"^\+521(?=\d{10}$)")
+INVALID_PHONE_MESSAGE = _("Enter one phone number with its area code. Start a foreign one with + and its country code.")
+
+
+class EmailField(forms.EmailField):
+    widget = UnfoldAdminEmailInputWidget
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**{"max_length": MAX_EMAIL_LENGTH, **kwargs})
+
+    def to_python(self, value: Any) -> str:
+        return User.normalize_username(value or "")
+
+
+class WhatsappUsernameField(forms.CharField):
+    widget = UnfoldAdminTextInputWidget
+    default_validators = [validate_whatsapp_username]
+
+    def to_python(self, value: Any) -> str:
+        username = (super().to_python(value) or "").removeprefix("@").lower()
+        if PHONE_PATTERN.fullmatch(username):
+            raise ValidationError(_("This is a phone number, not a WhatsApp username. Numbers go under “Phone”."))
+        return username
+
+
+def parse_phone(text: str, country: str) -> str:
+    """Return `text` in E.164 format, or "" if it is empty. A number without a country code belongs to `country`."""
+    if not text:
+        return ""
+    try:
+        number = phonenumbers.parse(text, country)
+        e164_text = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        e164_text = FORMER_MEXICAN_MOBILE_PATTERN.sub("+52", e164_text)
+        is_valid = phonenumbers.is_valid_number(phonenumbers.parse(e164_text))
+    except phonenumbers.NumberParseException:
+        is_valid = False
+    if not is_valid or not PHONE_PATTERN.fullmatch(text):
+        raise ValidationError(INVALID_PHONE_MESSAGE)
+    return e164_text

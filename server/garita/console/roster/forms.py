@@ -1,0 +1,54 @@
+from django import forms
+from django.core.validators import RegexValidator
+from django.utils.translation import gettext_lazy as _
+
+from garita.console.forms.fields import EmailField, WhatsappUsernameField, parse_phone
+from garita.console.matching import build_unit_key
+from garita.core.limits import MAX_NAME_LENGTH
+
+CONTACT_FIELDS = ("email", "phone", "whatsapp_username")
+# Building, hyphen and unit together must fit in a unit's label.
+MAX_LABEL_PART_LENGTH = (MAX_NAME_LENGTH - 1) // 2
+
+CELL_VALIDATORS = [
+    RegexValidator(
+        r"^(\d{4}-\d\d-\d\d )?\d\d:\d\d:\d\d$|^\d\d?/\d\d?/\d{4}$",
+        _("The spreadsheet turned this into a date. Format the column as text, and type it again."),
+        inverse_match=True,
+    ),
+    RegexValidator(
+        r"^=|^#.*[!?]$", _("This is a formula, or a formula's error. Type the value itself."), inverse_match=True
+    ),
+]
+validate_has_letter = RegexValidator(r"[^\W\d_]", _("A name needs at least one letter."))
+
+
+class RosterRowForm(forms.Form):
+    building = forms.CharField(max_length=MAX_LABEL_PART_LENGTH, validators=CELL_VALIDATORS)
+    unit = forms.CharField(max_length=MAX_LABEL_PART_LENGTH, validators=CELL_VALIDATORS)
+    name = forms.CharField(max_length=MAX_NAME_LENGTH, validators=[*CELL_VALIDATORS, validate_has_letter])
+    email = EmailField(required=False)
+    mobile = forms.CharField(required=False)
+    phone = forms.CharField(required=False)
+    whatsapp_username = WhatsappUsernameField(required=False)
+
+    def __init__(self, values: dict[str, str], *, country: str, has_buildings: bool) -> None:
+        super().__init__(values)
+        self.country = country
+        # Under merged cells only the first row names the building, and the others would share the wrong unit.
+        self.fields["building"].required = has_buildings
+
+    def clean_mobile(self) -> str:
+        return parse_phone(self.cleaned_data["mobile"], self.country)
+
+    def clean_phone(self) -> str:
+        """Prefer the mobile number where a roster has both columns."""
+        return self.cleaned_data.get("mobile") or parse_phone(self.cleaned_data["phone"], self.country)
+
+    def get_unit_label(self) -> str:
+        """Return "A-101" for building A and unit 101, and also for building A and unit A-101."""
+        building: str = self.cleaned_data["building"]
+        unit: str = self.cleaned_data["unit"]
+        building_key, unit_key = build_unit_key(building), build_unit_key(unit)
+        includes_building = unit_key != building_key and unit_key[: len(building_key)] == building_key
+        return unit if includes_building else f"{building}-{unit}"
