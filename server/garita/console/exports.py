@@ -56,6 +56,6 @@ def build_xlsx_response(rows: Rows, file_stem: str) -> FileResponse:
 def write_text(sheet: Any, row_index: int, column_index: int, text: str, cell_format: None) -> Any:
     """Write `text` verbatim. XlsxWriter's options do not stop it from reading {=...} as a formula."""
     if text.startswith("<r>"):
-        # write_string() would copy such text into the sheet as XML.
-        return sheet.write_rich_string(row_index, column_index, text[:1], text[1:])
+        # write_string() would copy such text into the sheet as XML. A rich string needs three fragments.
+        return sheet.write_rich_string(row_index, column_index, text[0], text[1], text[2:])
     return sheet.write_string(row_index, column_index, text) if text else 0

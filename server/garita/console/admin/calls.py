@@ -52,6 +52,3 @@ class CallAdmin(RecordAdmin):
         if not call.outcome:
             return render_pill(call.get_status_display(), "neutral")
         return render_pill(call.get_outcome_display(), ACCENT_BY_OUTCOME[call.outcome])
-
-
-site.register(CallRecord, CallAdmin)

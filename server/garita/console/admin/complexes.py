@@ -19,7 +19,6 @@ from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.forms.complexes import ComplexForm, NewComplexForm, PauseForm
 from garita.console.scope import ConsoleRequest, select_complex
 from garita.console.services import invite_staff
-from garita.console.site import site
 
 PROFILE_FIELDS = ["name", "time_zone", "country", "language"]
 PLAN_FIELDSET = (_("Plan"), {"fields": Complex.PLAN_FIELDS})
@@ -148,6 +147,3 @@ def save_status(complex: Complex, status: Complex.Status, pause_reason: str) -> 
     complex.status = status
     complex.pause_reason = pause_reason
     complex.save(update_fields=["status", "pause_reason"])
-
-
-site.register(Complex, ComplexAdmin)

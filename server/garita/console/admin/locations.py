@@ -8,8 +8,8 @@ from garita.accounts.models import Staff
 from garita.complexes.models import Gate, Resident, Unit
 from garita.console.admin.deletable import DeletableAdmin
 from garita.console.forms.directory import GateForm, UnitForm
+from garita.console.matching import build_unit_key
 from garita.console.scope import ConsoleRequest
-from garita.console.site import site
 
 
 class LocationAdmin(DeletableAdmin):
@@ -45,13 +45,17 @@ class UnitAdmin(LocationAdmin):
     form = UnitForm
     fields = ["label"]
     list_display = ["get_label", "get_resident_names"]
-    search_fields = ["search_text"]
+    search_fields = ["label"]
     search_help_text = _("Unit")
     ordering = ["label"]
 
     def get_queryset(self, request: ConsoleRequest) -> QuerySet[Unit]:
         active_residents = Resident.objects.filter(active=True).order_by("name").only("name", "unit")
         return super().get_queryset(request).prefetch_related(Prefetch("residents", active_residents))
+
+    def get_search_results(self, request: ConsoleRequest, queryset: QuerySet[Unit], search_term: str) -> Any:
+        """Search for letters and digits separately, so that a101 finds A-101."""
+        return super().get_search_results(request, queryset, " ".join(build_unit_key(search_term)))
 
     @display(description=_("Unit"), ordering="label")
     def get_label(self, unit: Unit) -> str:
@@ -60,7 +64,3 @@ class UnitAdmin(LocationAdmin):
     @display(description=_("Residents"))
     def get_resident_names(self, unit: Unit) -> str:
         return ", ".join(resident.name for resident in unit.residents.all()) or self.get_empty_value_display()
-
-
-site.register(Gate, GateAdmin)
-site.register(Unit, UnitAdmin)

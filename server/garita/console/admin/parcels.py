@@ -8,7 +8,6 @@ from garita.console.admin.records import ExportableRecordAdmin
 from garita.console.conditions import build_overdue_condition
 from garita.console.filters import ConditionFilter, ConflictFilter, FromDateFilter, GateFilter, Options, ToDateFilter
 from garita.console.scope import ConsoleRequest
-from garita.console.site import site
 from garita.parcels.models import Parcel
 
 
@@ -65,6 +64,3 @@ class ParcelAdmin(ExportableRecordAdmin):
     def render_change_form(self, request: ConsoleRequest, context: dict[str, Any], **kwargs: Any) -> Any:
         history = context["original"].history.select_related("from_unit", "to_unit", "to_resident", "staff")
         return super().render_change_form(request, context | {"reassignments": history}, **kwargs)
-
-
-site.register(Parcel, ParcelAdmin)

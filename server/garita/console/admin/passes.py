@@ -17,7 +17,6 @@ from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.admin.records import RecordAdmin
 from garita.console.forms.widgets import DateTimeInput
 from garita.console.scope import ConsoleRequest
-from garita.console.site import site
 from garita.passes.models import Pass, PassQuerySet
 from garita.passes.services import create_pass, revoke_pass
 from garita.portal.links import build_guest_pass_url
@@ -72,11 +71,8 @@ class PassAdmin(RecordAdmin):
             context["guest_url"] = build_guest_pass_url(guest_pass)
         return super().render_change_form(request, context, **kwargs)
 
-    def save_form(self, request: ConsoleRequest, form: forms.ModelForm[Pass], change: bool) -> Pass:
-        return create_pass(host=None, **form.cleaned_data)
-
     def save_model(self, request: ConsoleRequest, obj: Pass, form: Any, change: bool) -> None:
-        """Do nothing: `save_form` has stored the pass."""
+        obj.id = create_pass(host=None, **form.cleaned_data).id
 
     def response_post_save_add(self, request: ConsoleRequest, obj: Pass) -> HttpResponse:
         return redirect("admin:passes_pass_change", obj.id)
@@ -99,6 +95,3 @@ class PassAdmin(RecordAdmin):
     def revoke_pass(self, request: ConsoleRequest, form: Any, object_id: str) -> HttpResponse:
         revoke_pass(guest_pass=self.get_object_or_404(request, object_id))
         return close_dialog(request, _("The pass was revoked."))
-
-
-site.register(Pass, PassAdmin)

@@ -170,6 +170,3 @@ def invite_residents(residents: QuerySet[Resident]) -> tuple[str, int]:
 
 def render_cards(request: ConsoleRequest, residents: QuerySet[Resident]) -> HttpResponse:
     return render(request, "console/qr_cards.html", {"residents": residents.filter(active=True).select_related("unit")})
-
-
-site.register(Resident, ResidentAdmin)

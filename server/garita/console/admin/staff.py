@@ -13,7 +13,6 @@ from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.forms.accounts import StaffForm
 from garita.console.scope import ConsoleRequest
 from garita.console.services import invite_staff, send_password_link
-from garita.console.site import site
 
 LINK_SENT_MESSAGE = _("A link to choose a password was sent to %(email)s.")
 
@@ -71,6 +70,3 @@ class StaffAdmin(ConsoleAdmin):
         user = self.get_object_or_404(request, object_id).user
         send_password_link(user=user)
         return close_dialog(request, LINK_SENT_MESSAGE % {"email": user.email})
-
-
-site.register(Staff, StaffAdmin)

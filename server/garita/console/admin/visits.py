@@ -8,7 +8,6 @@ from garita.console.admin.records import ExportableRecordAdmin
 from garita.console.conditions import IS_GUEST_INSIDE
 from garita.console.filters import ConditionFilter, ConflictFilter, FromDateFilter, GateFilter, Options, ToDateFilter
 from garita.console.scope import ConsoleRequest
-from garita.console.site import site
 from garita.visits.models import Visit
 
 
@@ -79,6 +78,3 @@ class VisitAdmin(ExportableRecordAdmin):
             for photo_type, label in Visit.PhotoType.choices
         ]
         return super().render_change_form(request, context, **kwargs)
-
-
-site.register(Visit, VisitAdmin)

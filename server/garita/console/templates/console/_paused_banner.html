@@ -1,9 +1,7 @@
 {% load console i18n %}
-{% with complex=original|default:request.complex %}
-  {% if complex.is_paused and not add %}
-    <p class="banner accent-warning" role="status">
-      {% symbol "pause_circle" %}
-      <span>{% blocktranslate with reason=complex.pause_reason %}The service is paused. Guards see: “{{ reason }}”{% endblocktranslate %}</span>
-    </p>
-  {% endif %}
-{% endwith %}
+{% if original.is_paused %}
+  <p class="banner accent-warning" role="status">
+    {% symbol "pause_circle" %}
+    {% blocktranslate with reason=original.pause_reason %}The service is paused. Guards see: “{{ reason }}”{% endblocktranslate %}
+  </p>
+{% endif %}

@@ -11,7 +11,7 @@
       <h2 class="console-title">{{ request.complex }}</h2>
       <p class="row-subtitle">{{ today_start|date:"l"|capfirst }}, {{ today_start|date }}</p>
     </div>
-    {% include "console/_paused_banner.html" %}
+    {% include "console/_paused_banner.html" with original=request.complex %}
     {% if completed_step_count < setup_steps|length %}{% include "console/dashboard/_checklist.html" %}{% endif %}
     {% include "console/dashboard/_figures.html" %}
     <div class="dashboard-panels">

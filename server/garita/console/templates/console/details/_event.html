@@ -1,4 +1,4 @@
-{% load console %}
+{% load console i18n %}
 <li class="row console-row">
   <span class="icon-tile">{% symbol icon %}</span>
   <span class="row-body">

@@ -1,0 +1,85 @@
+from datetime import UTC, datetime
+
+import pytest
+from django.urls import reverse
+
+from garita.calls.tests.factories import CallFactory
+from garita.console.tests.support import build_url, get_listed_rows, submit_form
+from garita.parcels.tests.factories import ParcelFactory
+from garita.visits.models import Visit
+from tests.factories import PhotoFactory, ResidentFactory, StaffFactory, VisitFactory
+from tests.support import capture_queries
+
+
+def get_detail_text(client, record):
+    return client.get(build_url(record, "change", record.id)).text
+
+
+def test_records_are_read_only(console_client, guard, resident):
+    for record in [VisitFactory(entry_staff=guard), ParcelFactory(resident=resident), CallFactory(resident=resident)]:
+        assert submit_form(console_client, record, {}).status_code == 403
+        assert console_client.post(build_url(record, "delete", record.id), {"post": "yes"}).status_code == 403
+        assert console_client.get(build_url(record, "add")).status_code == 403
+
+
+def test_list_shows_times_in_the_zone_of_the_complex(console_client, guard):
+    VisitFactory(entry_staff=guard, entry_at=datetime(2025, 7, 11, 5, 30, tzinfo=UTC))
+
+    assert "10 Jul 2025, 23:30" in console_client.get(build_url(Visit, "changelist")).text
+
+
+def test_visit_list_is_not_counted(console_client, guard):
+    VisitFactory(entry_staff=guard)
+
+    with capture_queries() as queries:
+        console_client.get(build_url(Visit, "changelist"))
+
+    assert not [query for query in queries if "COUNT(" in query]
+
+
+def test_gate_filter_includes_exits_by_that_gate(console_client, complex, gate):
+    south_guard = StaffFactory(complex=complex)
+    VisitFactory(entry_staff=south_guard)
+    expected_visit = VisitFactory(entry_staff=south_guard, exit_gate=gate)
+
+    assert get_listed_rows(console_client, Visit, gate=gate.id) == [expected_visit]
+
+
+@pytest.mark.parametrize("params", [{"from": "soon"}, {"to": "9999-12-31"}, {"gate": "1"}, {"q": "\0"}, {"p": "x"}])
+def test_malformed_parameter_still_shows_the_list(console_client, params):
+    assert console_client.get(build_url(Visit, "changelist"), params, follow=True).status_code == 200
+
+
+def test_visit_shows_its_photo(console_client, complex, guard):
+    visit = VisitFactory(entry_staff=guard, id_photo=PhotoFactory(complex=complex))
+    photo_url = reverse("admin:photo", args=[visit.id_photo_id])
+
+    assert photo_url in get_detail_text(console_client, visit)
+    assert console_client.get(photo_url).getvalue().startswith(b"\xff\xd8")
+
+
+def test_visit_says_that_its_photo_expired(console_client, complex, guard):
+    visit = VisitFactory(entry_staff=guard, id_photo=PhotoFactory(complex=complex, file=""))
+
+    assert "This photo has expired." in get_detail_text(console_client, visit)
+
+
+def test_visit_names_its_conflict(console_client, guard):
+    visit = VisitFactory(entry_staff=guard, conflict_codes=["pass_revoked"])
+
+    assert "The pass had been revoked" in get_detail_text(console_client, visit)
+
+
+def test_parcel_shows_its_reassignment_as_text(console_client, complex, guard, resident):
+    parcel = ParcelFactory(resident=resident)
+    previous_resident = ResidentFactory(unit__complex=complex, unit__label="B-202")
+    parcel.history.create(
+        from_unit=previous_resident.unit,
+        from_resident=previous_resident,
+        to_unit=resident.unit,
+        to_resident=resident,
+        reason="<b>Wrong label",
+        staff=guard,
+    )
+
+    assert "B-202 → A-101, for Ana Ruiz: “&lt;b&gt;Wrong label”" in get_detail_text(console_client, parcel)
