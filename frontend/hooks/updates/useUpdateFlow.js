@@ -1,0 +1,51 @@
+import { useDevice } from '@/contexts/DeviceContext';
+import { getNow } from '@/services/clock';
+import { flushDrafts } from '@/services/sync/drafts';
+import { useStorageStore } from '@/stores/storageStore';
+
+import { useRequiredUpdate } from './useRequiredUpdate';
+import { useUpdateHistory } from './useUpdateHistory';
+
+const POSTPONEMENT_MS = 5 * 60_000;
+const MAX_POSTPONEMENT_COUNT = 3;
+const MAX_STORED_ATTEMPT_COUNT = 20;
+const NO_POSTPONEMENT = { count: 0, endTime: 0 };
+
+/** Decides whether a reload is due, and returns the actions that postpone or apply it. */
+export function useUpdateFlow() {
+  const { appUpdates } = useDevice();
+  const update = useRequiredUpdate();
+  const [history, saveHistory] = useUpdateHistory();
+  const { requirementKey, attemptKey, isDownloading, hasDownloadedUpdate } = update;
+  const postponement =
+    history?.postponement?.requirementKey === requirementKey ? history.postponement : NO_POSTPONEMENT;
+
+  function postponeUpdate() {
+    const endTime = getNow().getTime() + POSTPONEMENT_MS;
+    return saveHistory({ postponement: { requirementKey, count: postponement.count + 1, endTime } });
+  }
+
+  async function applyUpdate(returnRoute) {
+    const attemptKeys = [...history.attemptKeys, attemptKey].slice(-MAX_STORED_ATTEMPT_COUNT);
+    if (isDownloading) {
+      // The finished download changes `attemptKey`, which starts a new countdown.
+      return saveHistory({ attemptKeys });
+    }
+    await saveHistory({ attemptKeys, returnRoute });
+    await flushDrafts();
+    // After a failed write, a reload would lose the drafts or repeat itself.
+    if (useStorageStore.getState().failedKeys.length === 0) {
+      await appUpdates.reloadApp({ hasDownloadedUpdate });
+    }
+  }
+
+  const isAttempted = history?.attemptKeys.includes(attemptKey);
+  return {
+    ...update,
+    isReloadDue: history !== null && update.isRequired && !isAttempted,
+    isWaitingForBuild: update.isOutdated && isAttempted,
+    postponementEndTime: postponement.endTime,
+    postponeUpdate: postponement.count < MAX_POSTPONEMENT_COUNT ? postponeUpdate : undefined,
+    applyUpdate,
+  };
+}
