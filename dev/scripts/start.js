@@ -33,6 +33,7 @@ const commands = [
     'celery --app config.celery --quiet worker --pool threads --queues celery,calls --without-mingle --without-gossip',
   ),
   buildPythonCommand('beat', `celery --app config.celery --quiet beat --schedule var/beat-schedule-${apiPort}`),
+  buildPythonCommand('pbx', 'garita_dev.pbx'),
 ];
 
 mkdirSync(`${serverDirectory}/var`, { recursive: true });
