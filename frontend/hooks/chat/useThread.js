@@ -10,14 +10,16 @@ function findListedThread(threadId) {
 
 /** Returns the thread (undefined until known), the query of its messages, and the loaded messages, newest first. */
 export function useThread(threadId) {
+  const messagesQuery = useInfiniteQuery(buildMessagesQuery(threadId));
   const { data: thread } = useQuery({
     queryKey: [...CHAT_KEYS.thread, threadId],
     queryFn: () => fetchThread(threadId),
     initialData: () => findListedThread(threadId),
     // Only its unit is read, which no chat event changes.
     staleTime: 'static',
+    // Waiting for the messages lets their Retry button load both.
+    enabled: messagesQuery.isSuccess,
   });
-  const messagesQuery = useInfiniteQuery(buildMessagesQuery(threadId));
   const messages = messagesQuery.data?.pages.flatMap((page) => page.results) ?? [];
 
   return { thread, messagesQuery, messages };
