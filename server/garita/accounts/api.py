@@ -60,4 +60,5 @@ class ComplexRelatedField(serializers.PrimaryKeyRelatedField[Any]):
         super().__init__(pk_field=UuidField(), **kwargs)
 
     def get_queryset(self) -> QuerySet[Any]:
-        return super().get_queryset().filter(**{self.complex_lookup: get_context_staff(self.context).complex_id})
+        records = cast(QuerySet[Any], super().get_queryset())
+        return records.filter(**{self.complex_lookup: get_context_staff(self.context).complex_id})

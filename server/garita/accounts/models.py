@@ -46,7 +46,7 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
         verbose_name = _("user")
         verbose_name_plural = _("users")
 
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         is_password_changed = self._password is not None and not self._state.adding
         self.email = self.normalize_username(self.email)
         super().save(**kwargs)
@@ -54,7 +54,7 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
             StaffSession.objects.filter(staff__user=self).end()
 
     @classmethod
-    def normalize_username(cls, username: str) -> str:  # type: ignore[override]
+    def normalize_username(cls, username: str) -> str:
         return super().normalize_username(username).strip().lower()
 
     @property
@@ -88,7 +88,7 @@ class Staff(UuidModel):
     def __str__(self) -> str:
         return self.name
 
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         """Save, and end the sessions that no longer apply: all if disabled, otherwise those at another gate."""
         super().save(**kwargs)
         sessions = StaffSession.objects.filter(staff=self)

@@ -23,7 +23,7 @@ class SearchableModel(UuidModel):
     class Meta:
         abstract = True
 
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         update_fields = kwargs.get("update_fields")
         if update_fields is None or "search_text" in update_fields:
             self.update_search_text()
@@ -48,9 +48,8 @@ def refresh_related_search_text(instance: models.Model) -> None:
     """Rebuild `search_text` of every searchable record that has a foreign key to `instance`."""
     for relation in instance._meta.related_objects:
         if issubclass(relation.field.model, SearchableModel):
-            refresh_search_text(
-                relation.field.model._default_manager.filter(**{relation.field.name: instance}).select_related("unit")
-            )
+            records: models.QuerySet[Any] = relation.field.model._default_manager.all()
+            refresh_search_text(records.filter(**{relation.field.name: instance}).select_related("unit"))
 
 
 def filter_unreferenced(records: models.QuerySet[RecordT]) -> models.QuerySet[RecordT]:

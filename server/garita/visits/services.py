@@ -41,7 +41,7 @@ def register_entry(
         return visit, False
 
     if visit.guest_pass_id:
-        visit.guest_pass = lock_pass(visit)
+        visit.guest_pass = lock_pass(pass_id=visit.guest_pass_id, unit_id=visit.unit_id)
     visit.conflict_codes = authorship.resolve_conflicts(find_entry_violations(visit))
     if visit.conflict_codes:
         visit.save(update_fields=["conflict_codes"])
@@ -68,10 +68,10 @@ def assign_photos(
             visit.missing_photos.append(photo_type)
 
 
-def lock_pass(visit: Visit) -> Pass:
+def lock_pass(*, pass_id: UUID, unit_id: UUID) -> Pass:
     passes = Pass.objects.select_for_update(no_key=True, of=["self"]).select_related("host")
     try:
-        return passes.get(pk=visit.guest_pass_id, unit=visit.unit_id)
+        return passes.get(id=pass_id, unit=unit_id)
     except Pass.DoesNotExist:
         raise PassNotOfUnitError from None
 

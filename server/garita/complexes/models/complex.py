@@ -70,7 +70,7 @@ class Complex(UuidModel):
         return self.name
 
     @transaction.atomic
-    def save(self, **kwargs: Any) -> None:  # type: ignore[override]
+    def save(self, **kwargs: Any) -> None:
         """Save, raise `config_version` if the plan or a photo rule changed, and notify connected devices."""
         previous = Complex.objects.select_for_update(no_key=True).filter(id=self.id).first()
         super().save(**kwargs)
