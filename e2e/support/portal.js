@@ -1,10 +1,17 @@
+const { randomUUID } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 const { expect } = require('@playwright/test');
+const { prepareZXingModule, readBarcodes } = require('zxing-wasm/reader');
 
 const demo = require('../../dev/demo.json');
+const { createApiClient } = require('./app');
 const { API_URL } = require('./environment');
 const { readMails, runServerCode } = require('./server');
 
 const PORTAL_URL = `${API_URL}/portal/`;
+
+// Without a local binary the decoder downloads one.
+prepareZXingModule({ overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) } });
 
 async function waitForSocket(page) {
   await expect(page.locator('body')).toHaveAttribute('data-connection', 'online');
@@ -43,6 +50,38 @@ async function sendPortalMessage(page, text) {
   await expect(getPortalMessage(page, text).last()).toContainText(/· (Sent|Read)/);
 }
 
+/** Sends each of `texts` to unit A-101 as the demo guard. */
+function sendGateMessages(texts) {
+  return runServerCode(`
+from uuid import uuid4
+from garita.chat.services import get_or_create_thread, send_message
+thread = get_or_create_thread(unit=Unit.objects.get(label="A-101"))
+guard = Staff.objects.get(user__email="${demo.emails.guard}")
+for text in ${JSON.stringify(texts)}:
+    send_message(message_id=uuid4(), thread_id=thread.id, author=guard, text=text)`);
+}
+
+/** Puts a proxy before the sockets of `context`, which can drop the server's frames or the whole connection. */
+async function interceptSocket(context) {
+  const sockets = [];
+  const proxy = {
+    isReachable: true,
+    droppedFramePattern: null,
+    async disconnect() {
+      proxy.isReachable = false;
+      await Promise.all(sockets.map((socket) => socket.close()));
+    },
+  };
+  await context.routeWebSocket(/socket\.io/, (socket) => {
+    if (!proxy.isReachable) return socket.close();
+    sockets.push(socket);
+    socket.connectToServer().onMessage((frame) => {
+      if (!proxy.droppedFramePattern?.test(frame)) socket.send(frame);
+    });
+  });
+  return proxy;
+}
+
 /** Creates a pass for the next four hours and returns the address of its guest's page. */
 async function createPortalPass(page, guestName) {
   await openPortalPage(page, '');
@@ -52,6 +91,14 @@ async function createPortalPass(page, guestName) {
   await page.getByRole('button', { name: 'Create pass' }).click();
   await page.waitForURL(/passes\/[0-9a-f-]{36}\/$/);
   return page.getByLabel('Link for your guest').inputValue();
+}
+
+/** Logs the entry of the guest who holds the pass `token`, through the API. */
+async function registerEntry(token) {
+  const apiClient = await createApiClient(demo.emails.guard);
+  const { pass } = await (await apiClient.post('/scans', { data: { token } })).json();
+  const data = { id: randomUUID(), personType: 'visitor', name: pass.guestName, unitId: pass.unitId, passId: pass.id };
+  await expect(await apiClient.post('/visits', { data })).toBeOK();
 }
 
 async function requestSignInLink(page, email) {
@@ -66,13 +113,22 @@ async function waitForMail(subject) {
   return findMail();
 }
 
+async function decodeQrCode(image) {
+  const [barcode] = await readBarcodes(image, { formats: ['QRCode'] });
+  return barcode.text;
+}
+
 module.exports = {
   createPortalPass,
+  decodeQrCode,
   getPortalMessage,
+  interceptSocket,
   openPortal,
   openPortalPage,
   PORTAL_URL,
+  registerEntry,
   requestSignInLink,
+  sendGateMessages,
   sendPortalMessage,
   submitPortalMessage,
   waitForMail,

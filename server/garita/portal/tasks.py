@@ -1,10 +1,11 @@
+from celery import shared_task
 from celery.schedules import crontab
 from django.core.management import call_command
 
 from config.celery import app
 
 
-@app.task
+@shared_task
 def delete_expired_sessions() -> None:
     call_command("clearsessions")
 
