@@ -40,6 +40,21 @@ test('stores one message when its acknowledgement is lost and the resident retri
   expect(await runServerCode('print(Message.objects.filter(text="Leave it at the gate").count())')).toBe('1');
 });
 
+test('offers Retry for a message that was unsent when the page closed', async ({ context }) => {
+  const { page } = await openChat(context);
+  await page.route('**/chat/messages/', (route) => route.abort());
+  await runServerCode('Complex.objects.update(plan_chat=False)');
+  await submitPortalMessage(page, 'Leave it at the gate');
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await runServerCode('Complex.objects.update(plan_chat=True)');
+  await page.unrouteAll();
+
+  await openPortalPage(page, 'chat/');
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(getPortalMessage(page, 'Leave it at the gate')).toContainText('· Sent');
+});
+
 test('shows the messages that arrived while the connection was down', async ({ context }) => {
   const { page, socketProxy } = await openChat(context);
   await socketProxy.disconnect();

@@ -55,6 +55,7 @@ class PassForm(forms.Form):
     guest_name = forms.CharField(
         label=_("Guest's name"),
         max_length=MAX_NAME_LENGTH,
+        error_messages={"required": _("Enter your guest's name.")},
         widget=forms.TextInput({"autocomplete": "off", "autocapitalize": "words", "placeholder": _("As on their ID")}),
     )
     window = forms.ChoiceField(

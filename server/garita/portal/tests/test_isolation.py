@@ -7,6 +7,7 @@ from garita.chat.tests.factories import GateMessageFactory
 from garita.parcels.tests.factories import ParcelFactory
 from garita.portal.tests.support import create_resident_client
 from tests.factories import PassFactory, PhotoFactory, ResidentFactory, VisitFactory, build_jpeg_file
+from tests.routes import STAFF_ROUTE_CASES, parametrize_cases, send_request
 
 LIST_PATHS = ["/portal/", "/portal/parcels/", "/portal/passes/", "/portal/chat/", "/portal/chat/messages/"]
 RECORD_PATHS = [
@@ -79,3 +80,12 @@ def test_new_resident_cannot_open_an_earlier_photo(unit, records):
     client = create_resident_client(ResidentFactory(unit=unit))
 
     assert client.get(f"/portal/chat/photos/{records['message'].photo_id}/").status_code == 404
+
+
+@parametrize_cases(STAFF_ROUTE_CASES)
+def test_cookie_opens_no_staff_endpoint(case, resident_client, anonymous_client, administrator):
+    anonymous_client.cookies = resident_client.cookies
+
+    response = send_request(anonymous_client, case, case.build_request(administrator))
+
+    assert response.status_code == 401

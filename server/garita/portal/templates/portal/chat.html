@@ -15,7 +15,18 @@
   <div class="offline-banner">
     {% include "portal/_banner.html" with text=_("Connection needed. Reconnecting…") accent="warning" icon_name="cloud-offline-outline" %}
   </div>
-  <div class="chat-scroller" role="log" tabindex="0" aria-label="{% translate 'Conversation' %}" data-url="{% url 'portal:chat-messages' %}">
+  <div
+    class="chat-scroller"
+    id="thread"
+    role="log"
+    tabindex="0"
+    aria-label="{% translate 'Conversation' %}"
+    data-thread-id="{{ thread.id }}"
+    data-resident-id="{{ resident.id }}"
+    data-messages-url="{% url 'portal:chat-messages' %}"
+    data-upload-url="{% url 'portal:chat-photo-upload' %}"
+    data-csrf-token="{{ csrf_token }}"
+  >
     {% include "portal/_message_page.html" %}
     <button class="button button-tint" id="older-button" hidden>{% translate "Show earlier" %}</button>
     <div id="load-error-banner" hidden>{% include "portal/_banner.html" with text=_("Could not load earlier messages. Try again.") %}</div>
@@ -42,8 +53,7 @@
 
 {% block footer %}
   <footer class="page-footer">
-    <form class="composer stack" data-thread-id="{{ thread.id }}" data-resident-id="{{ resident.id }}" data-upload-url="{% url 'portal:chat-photo-upload' %}">
-      {% csrf_token %}
+    <form class="composer stack">
       <div id="photo-error-banner" hidden>{% include "portal/_banner.html" with text=_("That file is not a photo that this browser can open.") %}</div>
       <div class="card row" id="attachment" hidden>
         <img class="icon-tile" alt="">

@@ -20,6 +20,15 @@
   min-width: 0;
 }
 
+.row-heading {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--space-1) var(--space-2);
+  margin-bottom: var(--space-1);
+}
+
 .row-title {
   font-size: var(--font-body);
   font-weight: 600;
@@ -162,8 +171,7 @@
   background: linear-gradient(var(--accent-border) -40%, transparent 120%);
 }
 
-.hero .icon-tile,
-.empty-state .logo {
+.hero .icon-tile {
   margin-block: var(--space-2);
   background: var(--accent);
   box-shadow: 0 0 0 10px var(--accent-tint);
@@ -171,8 +179,10 @@
   font-size: 34px;
 }
 
-.empty-state .logo {
+.logo {
+  margin-block: var(--space-2);
   border-radius: 24px;
+  box-shadow: 0 0 0 10px var(--accent-tint);
 }
 
 .qr-code {

@@ -4,7 +4,7 @@ body {
 
 .page-content {
   min-height: 0;
-  padding-bottom: 0;
+  padding-bottom: var(--space-1);
 }
 
 /* A reversed column starts at its end, and holds its position when older messages are added above. */

@@ -76,9 +76,12 @@ textarea {
   padding: var(--space-3) var(--space-4);
   border: 1px solid var(--color-input-border);
   border-radius: var(--radius-input);
-  outline-offset: -1px;
   background: var(--color-card);
   appearance: none;
+}
+
+:is(input, textarea):focus-visible {
+  outline-offset: -2px;
 }
 
 ::placeholder {

@@ -1,5 +1,7 @@
-import { threadId } from './chat/composer.js';
+import './chat/composer.js';
 import { loadLatestMessages } from './chat/messageList.js';
+import { restoreUnsentMessages } from './chat/outbox.js';
+import { threadId } from './chat/thread.js';
 import { socket } from './socket.js';
 
 // With Redis down a socket stays connected but receives no events.
@@ -16,4 +18,6 @@ socket.on('message:new', synchronizeThread);
 socket.on('thread:read', loadLatestMessages);
 document.addEventListener('visibilitychange', synchronizeThread);
 setInterval(synchronizeThread, POLL_INTERVAL_MS);
+
+restoreUnsentMessages();
 synchronizeThread();

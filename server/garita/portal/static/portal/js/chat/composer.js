@@ -1,23 +1,15 @@
 import { socket } from '../socket.js';
 import { sendMessage } from './outbox.js';
 import { compressPhoto } from './photos.js';
+import { residentId } from './thread.js';
 
 const form = document.querySelector('.composer');
-const { text: textInput, photo: photoInput, send: sendButton, csrfmiddlewaretoken: csrfInput } = form.elements;
+const { text: textInput, photo: photoInput, send: sendButton } = form.elements;
 const attachment = document.getElementById('attachment');
 const photoErrorBanner = document.getElementById('photo-error-banner');
-const draftKey = `chat-draft:${form.dataset.residentId}`;
-
-export const { threadId } = form.dataset;
+const draftKey = `chat-draft:${residentId}`;
 
 let attachedPhoto = null;
-
-/** Unlike crypto.randomUUID, this also works on a page that is served without TLS. */
-function createUuid() {
-  const bytes = crypto.getRandomValues(new Uint8Array(16));
-  const digits = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
-  return digits.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-}
 
 function updateSendButton() {
   sendButton.disabled = !socket.connected || !(textInput.value.trim() || attachedPhoto);
@@ -50,10 +42,7 @@ function handleTextInput() {
 
 function handleSubmit(event) {
   event.preventDefault();
-  sendMessage(
-    { id: createUuid(), threadId, text: textInput.value.trim(), photo: attachedPhoto },
-    { uploadUrl: form.dataset.uploadUrl, csrfToken: csrfInput.value },
-  );
+  sendMessage({ text: textInput.value.trim(), photo: attachedPhoto });
   textInput.value = '';
   sessionStorage.removeItem(draftKey);
   setAttachedPhoto(null);

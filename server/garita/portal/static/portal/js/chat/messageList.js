@@ -1,4 +1,5 @@
 import { fetchDocument } from '../refresh.js';
+import { messagesUrl } from './thread.js';
 
 const scroller = document.querySelector('.chat-scroller');
 const list = document.getElementById('messages');
@@ -33,7 +34,7 @@ function mergePage(page) {
 }
 
 async function fetchPage(subpath = '') {
-  const pageDocument = await fetchDocument(scroller.dataset.url + subpath);
+  const pageDocument = await fetchDocument(messagesUrl + subpath);
   return pageDocument?.getElementById(list.id);
 }
 

@@ -1,3 +1,5 @@
+import { csrfToken, uploadUrl } from './thread.js';
+
 const MAX_SIDE_PIXELS = 1600;
 const JPEG_QUALITY = 0.7;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -17,7 +19,7 @@ export async function compressPhoto(file) {
 }
 
 /** Resolves with the response's body: `{key}`, or `{code, message}` if the server refuses `photo`. */
-export async function uploadPhoto(photo, { uploadUrl, csrfToken }) {
+export async function uploadPhoto(photo) {
   const body = new FormData();
   body.append('file', photo, 'photo.jpg');
   const headers = { 'X-CSRFToken': csrfToken };

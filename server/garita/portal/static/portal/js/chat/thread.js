@@ -1,0 +1,1 @@
+export const { threadId, residentId, messagesUrl, uploadUrl, csrfToken } = document.getElementById('thread').dataset;
