@@ -22,7 +22,7 @@ test('Access Form', async ({ page }) => {
   await page.getByRole('radio', { name: 'Supplier' }).click();
   await page.getByLabel('Plate', { exact: true }).clear();
   await page.getByRole('button', { name: 'Save entry' }).click();
-  await expect(page.getByText('The entry was not saved')).toBeVisible();
+  await expect(page.getByText('Not saved')).toBeVisible();
   await captureScreen(page, 'access-form-restored-refused');
 
   await page.goto('/access-form');

@@ -14,7 +14,7 @@ export function normalizePlate(plate) {
 /**
  * Converts the Access Form's values to the request body, without the fields that the person type hides.
  *
- * @returns {Omit<import('@/services/api/schema').components['schemas']['VisitCreateRequest'], 'id'>}
+ * @returns {Omit<import('@/services/api/schema').components['schemas']['EntryRequest'], 'id'>}
  */
 export function buildEntryBody({ personType, name, unitId, residentId, passId, company, plate, note }) {
   return {
