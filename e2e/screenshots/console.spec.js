@@ -32,7 +32,7 @@ const ROSTER_LINES = [
 
 /** Also saves the page at its own desktop size, where most administrators work. */
 async function captureConsole(page, name) {
-  await page.evaluate(() => document.fonts.ready);
+  await page.waitForLoadState();
   await page.screenshot({ path: `output/screenshots/console-${name}-desktop.png`, animations: 'disabled' });
   await captureScreen(page, `console-${name}`);
 }
@@ -69,10 +69,7 @@ test('dashboard and lists', async ({ context }) => {
     await capturePath(page, name, path);
   }
   await capturePath(page, 'no-match', `${LIST_PATHS.visits}?q=nobody`);
-  await page
-    .locator('#changelist')
-    .getByText(/^\s*Filters/)
-    .click();
+  await page.getByRole('button', { name: 'Filters', exact: true }).click();
   await captureConsole(page, 'filters');
 });
 

@@ -7,6 +7,7 @@ from django_stubs_ext import StrOrPromise
 from unfold.admin import ModelAdmin
 
 from garita.console.forms.base import ConsoleForm
+from garita.console.forms.widgets import SearchSelect
 from garita.console.scope import ConsoleRequest, has_current_complex
 from garita.core.limits import MAX_SEARCH_LENGTH
 from garita.core.search import build_search_condition
@@ -29,7 +30,6 @@ class ConsoleAdmin(ModelAdmin):
     list_per_page = 50
     list_filter_submit = True
     show_facets = ShowFacets.NEVER
-    show_full_result_count = False
     warn_unsaved_form = True
 
     def get_queryset(self, request: ConsoleRequest) -> QuerySet[Any]:
@@ -61,8 +61,20 @@ class ConsoleAdmin(ModelAdmin):
         """Offer only the related rows that the user can list, without Django's popup buttons for editing them."""
         if not isinstance(db_field, ForeignKey):
             return super().formfield_for_dbfield(db_field, request, **kwargs)
+        if db_field.name in self.autocomplete_fields:
+            kwargs["widget"] = SearchSelect(db_field, self.admin_site)
         choices = self.admin_site.get_model_admin(db_field.related_model).get_queryset(request)
         return self.formfield_for_foreignkey(db_field, request, queryset=choices, **kwargs)
+
+    def render_change_form(self, request: ConsoleRequest, context: dict[str, Any], **kwargs: Any) -> Any:
+        context["show_save_and_continue"] = False
+        if context["original"]:
+            context |= self.get_detail_context(context["original"])
+        return super().render_change_form(request, context, **kwargs)
+
+    def get_detail_context(self, instance: Any) -> dict[str, Any]:
+        """Return what `change_form_template` needs in addition to the stored row `instance`."""
+        return {}
 
     def has_module_permission(self, request: ConsoleRequest) -> bool:
         return self.has_view_permission(request)

@@ -2,6 +2,8 @@ from typing import Any
 
 from django.db.models import Q
 from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrOrPromise
+from unfold.decorators import display
 
 from garita.console.admin.columns import build_status_column, build_time_column
 from garita.console.admin.records import ExportableRecordAdmin
@@ -39,7 +41,7 @@ class ParcelAdmin(ExportableRecordAdmin):
     search_fields = ["search_text"]
     search_help_text = _("Recipient, unit or tracking number")
     change_form_template = "console/details/parcel.html"
-    fields = ["resident", "unit", "courier", "tracking", "count", "courier_password_used", "render_status"]
+    fields = ["resident", "unit", "courier", "tracking", "count", "get_password_use", "render_status"]
     export_columns = {
         "received_at": _("Received"),
         "delivered_at": _("Handed over"),
@@ -61,6 +63,9 @@ class ParcelAdmin(ExportableRecordAdmin):
     get_delivered_time = build_time_column("delivered_at", _("Handed over"))
     render_status = build_status_column({Parcel.Status.PENDING: "warning", Parcel.Status.DELIVERED: "success"})
 
-    def render_change_form(self, request: ConsoleRequest, context: dict[str, Any], **kwargs: Any) -> Any:
-        history = context["original"].history.select_related("from_unit", "to_unit", "to_resident", "staff")
-        return super().render_change_form(request, context | {"reassignments": history}, **kwargs)
+    def get_detail_context(self, instance: Parcel) -> dict[str, Any]:
+        return {"reassignments": instance.history.select_related("from_unit", "to_unit", "to_resident", "staff")}
+
+    @display(description=_("Courier password used"))
+    def get_password_use(self, parcel: Parcel) -> StrOrPromise:
+        return _("Yes") if parcel.courier_password_used else _("No")

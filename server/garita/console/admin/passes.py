@@ -66,10 +66,8 @@ class PassAdmin(RecordAdmin):
         now = timezone.now()
         return {"valid_from": now, "valid_to": now + DEFAULT_VALIDITY}
 
-    def render_change_form(self, request: ConsoleRequest, context: dict[str, Any], **kwargs: Any) -> Any:
-        if guest_pass := context["original"]:
-            context["guest_url"] = build_guest_pass_url(guest_pass)
-        return super().render_change_form(request, context, **kwargs)
+    def get_detail_context(self, instance: Pass) -> dict[str, Any]:
+        return {"guest_url": build_guest_pass_url(instance)}
 
     def save_model(self, request: ConsoleRequest, obj: Pass, form: Any, change: bool) -> None:
         obj.id = create_pass(host=None, **form.cleaned_data).id

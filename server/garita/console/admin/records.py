@@ -27,6 +27,7 @@ class RecordAdmin(ConsoleAdmin):
     """A read-only list that stays fast at any size: it is never counted, and is ordered only by an index."""
 
     paginator = InfinitePaginator
+    show_full_result_count = False
     sortable_by: list[str] = []
     actions = None
 

@@ -70,11 +70,10 @@ class VisitAdmin(ExportableRecordAdmin):
     get_exit_time = build_time_column("exit_at", _("Exit"))
     render_status = build_status_column({Visit.Status.OPEN: "access"})
 
-    def render_change_form(self, request: ConsoleRequest, context: dict[str, Any], **kwargs: Any) -> Any:
-        visit = context["original"]
-        photos = visit.get_photos()
-        context["photo_slots"] = [
-            (label, photos.get(photo_type), photo_type in visit.missing_photos)
+    def get_detail_context(self, instance: Visit) -> dict[str, Any]:
+        photos = instance.get_photos()
+        photo_slots = [
+            (label, photos.get(photo_type), photo_type in instance.missing_photos)
             for photo_type, label in Visit.PhotoType.choices
         ]
-        return super().render_change_form(request, context, **kwargs)
+        return {"photo_slots": photo_slots}

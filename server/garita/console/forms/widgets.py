@@ -1,4 +1,8 @@
+from typing import Any
+
 from django import forms
+from django.contrib.admin.widgets import AutocompleteSelect
+from django.utils.translation import gettext as _
 from unfold.widgets import INPUT_CLASSES
 
 INPUT_CLASS = " ".join(INPUT_CLASSES)
@@ -16,3 +20,10 @@ class DateTimeInput(forms.DateTimeInput):
 
     def __init__(self) -> None:
         super().__init__({"type": "datetime-local", "class": INPUT_CLASS}, format="%Y-%m-%dT%H:%M")
+
+
+class SearchSelect(AutocompleteSelect):
+    """Adds the placeholder that Select2 uses as the accessible name of an empty field."""
+
+    def build_attrs(self, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        return {**super().build_attrs(*args, **kwargs), "data-placeholder": _("Type to search")}

@@ -50,5 +50,5 @@ def download_template(request: ConsoleRequest) -> FileResponse:
 
 
 def render_import_page(request: ConsoleRequest, **context: Any) -> HttpResponse:
-    page_context = {"title": _("Import residents"), "model_admin": site.get_model_admin(Resident)}
+    page_context = {"title": _("Import residents"), "opts": Resident._meta}
     return render(request, "console/roster/import.html", site.each_context(request) | page_context | context)

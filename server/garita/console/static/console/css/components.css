@@ -87,9 +87,13 @@
 }
 
 .console-figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(156px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--space-4);
+}
+
+.console-figures > * {
+  flex: 1 1 150px;
 }
 
 .console-panel {

@@ -78,8 +78,10 @@
   top: calc(100% + var(--space-2));
 }
 
-/* Screen readers still announce the hours in between. */
+/* Screen readers still announce these. */
+.hourly-chart .zero-count,
 .hourly-chart li:not(:nth-child(4n + 1)) .hour {
+  position: absolute;
   width: 1px;
   overflow: hidden;
   clip-path: inset(50%);

@@ -1,5 +1,12 @@
 /* Gives Unfold's own elements the app's surfaces. Unfold's rules are in cascade layers, so these take precedence. */
 
+body {
+  --radius-card: var(--radius-button);
+  --color-red-500: var(--color-danger);
+  --color-green-500: var(--color-success);
+  --color-green-400: var(--color-success);
+}
+
 #main,
 .login #page,
 #main > div:first-child {
@@ -25,21 +32,50 @@
   font-weight: 600;
 }
 
-.breadcrumb {
+a.bg-red-600 {
+  border-color: var(--color-input-border);
+  background: none;
+  color: var(--color-danger);
+}
+
+.page-title {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  gap: var(--space-1);
   min-width: 0;
-  overflow: hidden;
+  margin-right: var(--space-3);
+  color: var(--color-text-secondary);
   font-size: var(--font-body);
-  text-overflow: ellipsis;
+  font-weight: 600;
   white-space: nowrap;
 }
 
-a.breadcrumb {
-  flex: none;
-  color: var(--color-text-secondary);
+.page-title h1 {
+  overflow: hidden;
+  color: var(--color-text);
+  text-overflow: ellipsis;
 }
 
-.breadcrumb + .material-symbols-outlined {
-  margin-inline: var(--space-1);
+.page-title .console-button {
+  margin-right: var(--space-2);
+  padding-inline: 9px;
+}
+
+.account-menu {
+  border-top: 1px solid var(--color-border);
+}
+
+.account-menu[open] {
+  padding-bottom: var(--space-1);
+}
+
+.account-menu summary {
+  --size-target: 40px;
+  --radius-button: var(--radius-input);
+
+  padding: var(--space-3) var(--space-5);
+  cursor: pointer;
 }
 
 .form-rows {
@@ -54,5 +90,11 @@ a.breadcrumb {
 #changelist-form .empty-state {
   position: relative;
   padding-block: 72px;
-  border-radius: var(--radius-input);
+}
+
+/* From this width Unfold shows the sidebar. */
+@media (width >= 80rem) {
+  .page-title .console-button {
+    display: none;
+  }
 }

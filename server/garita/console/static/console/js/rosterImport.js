@@ -31,7 +31,9 @@ async function fetchPreview(signal) {
   return response.text();
 }
 
-async function handleFileChange() {
+async function handleFileChange(event) {
+  // Unfold listens to every file input, and throws on one that is not its own widget.
+  event.stopImmediatePropagation();
   resetPreview();
   if (fileInput.files.length === 0) {
     return;

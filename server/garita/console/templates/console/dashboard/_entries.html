@@ -7,7 +7,7 @@
         <li>
           <span class="hour">{{ forloop.counter0|stringformat:"02d" }}:00</span>
           <span class="bar" style="height: {% widthratio count peak_entry_count 100 %}%">
-            <span class="{{ count|yesno:'count,sr-only' }}">{{ count }}</span>
+            <span class="{{ count|yesno:'count,zero-count' }}">{{ count }}</span>
           </span>
         </li>
       {% endfor %}
