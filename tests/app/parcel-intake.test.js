@@ -79,6 +79,15 @@ test("a reader's scan fills the tracking number without saving", async () => {
   expect(getPostedBodies('/parcels')).toEqual([]);
 });
 
+test('the tracking number opens the keyboard only after a tap', async () => {
+  await renderApp({ url: '/parcel-intake' });
+  expect(screen.getByLabelText('Tracking number')).toHaveProp('showSoftInputOnFocus', false);
+
+  fireEvent.press(screen.getByLabelText('Tracking number'));
+
+  expect(screen.getByLabelText('Tracking number')).toHaveProp('showSoftInputOnFocus', true);
+});
+
 test("a reader's second scan replaces the first", async () => {
   await renderApp({ url: '/parcel-intake' });
   await scanLabelWithReader('TBA300412978');

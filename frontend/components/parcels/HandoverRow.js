@@ -5,18 +5,22 @@ import StatusPill from '@/components/ui/StatusPill';
 import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { useConfigStore } from '@/stores/configStore';
 
+// Enough to tell two parcels of one courier apart.
+const TRACKING_SUFFIX_LENGTH = 4;
+
 export default function HandoverRow({ parcel, ...rowProps }) {
   const { t } = useTranslation('parcels');
-  const { formatMoment } = useDateFormat();
+  const { formatDayTime } = useDateFormat();
   const isAtAnotherGate = useConfigStore((state) => state.staff.gateId !== parcel.gateId);
   const isUnsent = parcel.syncState === 'pending';
-  const { courier, count } = parcel;
+  const { courier, count, tracking } = parcel;
+  const label = tracking ? `${courier} …${tracking.slice(-TRACKING_SUFFIX_LENGTH)}` : courier;
 
   return (
     <ListRow
       icon="cube"
-      title={count > 1 ? `${courier} · ${t('tags.packageCount', { count })}` : courier}
-      subtitle={t('handover.recipient', { name: parcel.residentName, moment: formatMoment(parcel.receivedAt) })}
+      title={count > 1 ? `${label} · ${t('tags.packageCount', { count })}` : label}
+      subtitle={t('handover.recipient', { name: parcel.residentName, time: formatDayTime(parcel.receivedAt) })}
       tags={
         (isUnsent || isAtAnotherGate) && (
           <StatusPill

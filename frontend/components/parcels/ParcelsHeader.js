@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import Button from '@/components/ui/Button';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 
+// Below this width, the title and both buttons share a line only without the icons.
+const MIN_WIDTH_FOR_ICONS = 390;
+
 export default function ParcelsHeader() {
   const { t } = useTranslation('parcels');
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
 
   return (
     <ScreenHeader
@@ -14,14 +19,14 @@ export default function ParcelsHeader() {
         <>
           <Button
             size="compact"
-            icon="add"
+            icon={hasIcons && 'add'}
             label={t('actions.receive')}
             onPress={() => router.navigate('/parcel-intake')}
           />
           <Button
             size="compact"
             variant="outline"
-            icon="qr-code-outline"
+            icon={hasIcons && 'qr-code-outline'}
             label={t('actions.handOver')}
             onPress={() => router.navigate('/parcel-handover')}
           />

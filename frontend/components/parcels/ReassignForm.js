@@ -66,7 +66,7 @@ export default function ReassignForm({ parcel }) {
         />
       }
     >
-      <ParcelRow parcel={parcel} />
+      <ParcelRow parcel={parcel} tags={null} />
       <ConnectionBanner message={t('reassign.offline')} />
       <RecipientFields form={form} validateResident={validateResident} />
       <FormField

@@ -34,6 +34,8 @@ export default function TrackingField({ onChange, ...fieldProps }) {
   return (
     <>
       <TextField
+        // The keyboard opens only when the input gains focus, which autoFocus does again after a remount.
+        key={isKeyboardEnabled}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
@@ -42,7 +44,7 @@ export default function TrackingField({ onChange, ...fieldProps }) {
         showSoftInputOnFocus={isKeyboardEnabled}
         submitBehavior={isKeyboardEnabled ? 'blurAndSubmit' : 'submit'}
         action={{ icon: 'barcode-outline', label: t('intake.scanLabel'), onPress: () => setIsScannerVisible(true) }}
-        onPressIn={() => setIsKeyboardEnabled(true)}
+        onPress={() => setIsKeyboardEnabled(true)}
         onChange={onChange}
         onSubmitEditing={handleSubmitEditing}
         {...fieldProps}

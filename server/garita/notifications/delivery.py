@@ -39,6 +39,9 @@ def submit_to_mail_server(mail: OutgoingMail) -> OutgoingMail.Status:
         [(reply_code, _reply_text)] = error.recipients.values()
     except SMTPDataError as error:
         reply_code = error.smtp_code
+    except ValueError:
+        logger.exception("The sender or recipient address of mail %s cannot be encoded", mail.id)
+        return OutgoingMail.Status.PENDING
     else:
         return OutgoingMail.Status.SENT
     logger.warning("The mail server refused mail %s with reply code %d", mail.id, reply_code)

@@ -1,6 +1,7 @@
 from dataclasses import asdict
 from datetime import timedelta
 
+from django.conf import settings
 from django.utils import timezone, translation
 
 from garita.core.jobs import enqueue_on_commit
@@ -20,7 +21,7 @@ def queue_mail(*, recipient: str, content: MailContent, lifetime: timedelta = DE
         return
     mail = OutgoingMail.objects.create(
         recipient=recipient,
-        language=translation.get_language(),
+        language=translation.get_language() or settings.LANGUAGE_CODE,
         content=asdict(content),
         expires_at=timezone.now() + lifetime,
     )

@@ -79,7 +79,7 @@ class Parcel(SearchableModel):
         return f"{self.courier} {self.tracking}".strip()
 
     def get_search_values(self) -> list[str]:
-        return [self.unit.label.replace(" ", ""), self.resident.name, self.tracking]
+        return [*self.unit.get_search_values(), self.resident.name, self.tracking]
 
 
 class Reassignment(UuidModel):

@@ -23,7 +23,7 @@ from garita.parcels.services import attach_parcel_photo, deliver_parcel, reassig
 
 
 class ParcelApiView(StaffApiView):
-    plan_flags = ("plan_parcels",)
+    plan_flags: tuple[str, ...] = ("plan_parcels",)
     serializer_class = ParcelSerializer
     # The schema generator reads the model from this attribute.
     queryset = Parcel.objects.none()
@@ -86,6 +86,9 @@ class ParcelReassignmentView(ParcelApiView):
 
 
 class ParcelPhotoView(ParcelApiView):
+    # A replayed parcel is stored whatever the plan, and so is its photo.
+    plan_flags = ()
+
     @extend_schema(operation_id="attachParcelPhoto", request=ParcelPhotoSerializer)
     def put(self, request: Request, id: UUID) -> Response:
         """Attach a photo to a parcel that has none. Otherwise the parcel is returned unchanged."""

@@ -123,6 +123,7 @@ def test_sent_row_keeps_no_link(db):
         (SMTPRecipientsRefused({RECIPIENT: (550, b"No such user")}), "rejected"),
         (SMTPRecipientsRefused({RECIPIENT: (450, b"Try again later")}), "pending"),
         (SMTPDataError(554, b"Message refused"), "rejected"),
+        (ValueError("Invalid address"), "pending"),
     ],
 )
 def test_refused_mail_does_not_block_later_mails(db, smtp_errors, mailoutbox, error, expected_status):

@@ -8,7 +8,7 @@ from garita.complexes.services import move_out_resident
 from garita.notifications.models import OutgoingMail
 from garita.parcels.models import Parcel
 from garita.parcels.tests.builders import build_intake_body
-from tests.factories import StaffFactory
+from tests.factories import PhotoFactory, StaffFactory
 from tests.support import build_replay_metadata, create_staff_client
 
 
@@ -60,6 +60,14 @@ def test_replay_is_kept_after_parcels_left_the_plan(guard_client, replayed_body,
 
     assert response.status_code == 201
     assert response.json()["conflictCodes"] == ["feature_disabled"]
+
+
+def test_late_photo_is_kept_after_parcels_left_the_plan(guard_client, complex, pending_parcel, plan_without_parcels):
+    photo = PhotoFactory(complex=complex)
+
+    response = guard_client.put(f"/parcels/{pending_parcel.id}/photo", {"key": str(photo.id)})
+
+    assert response.json()["photoKey"] == str(photo.id)
 
 
 def test_live_intake_requires_parcels_in_the_plan(guard_client, resident, plan_without_parcels):
