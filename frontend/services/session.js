@@ -63,6 +63,8 @@ export async function restoreSession() {
 
 export async function signIn(credentials) {
   const session = await postLogin(credentials);
+  // An interrupted sign-out can leave part of a cache, which incremental refreshes would never complete.
+  await clearCache();
   await Promise.all([writeStoredSession(session), setServerTime(session.serverTime)]);
   await startSession(session);
 }

@@ -39,3 +39,7 @@ export async function buildUploadPart(fileName) {
 export function deletePhoto(fileName) {
   localStorage.removeItem(KEY_PREFIX + fileName);
 }
+
+export function deleteTemporaryFile(uri) {
+  URL.revokeObjectURL(uri);
+}

@@ -31,11 +31,11 @@ export default function QueueItemCard({ item, onRetry, onDiscard }) {
           <AppText variant="bodyStrong" numberOfLines={2}>
             {record.name ?? record.residentName}
           </AppText>
-          <AppText variant="secondary">{`${t(`types.${type}`)} · ${record.unitLabel}`}</AppText>
+          <Row wrap gap="xs" justify="space-between">
+            <AppText variant="secondary">{`${t(`types.${type}`)} · ${record.unitLabel}`}</AppText>
+            <StatusPill tone={rejection ? 'danger' : 'warning'} label={t(rejection ? 'rejected' : 'waiting')} />
+          </Row>
           <AppText variant="caption">{`${formatDayTime(replayMetadata.recordedAt)} · ${authorName}`}</AppText>
-        </Column>
-        <Column>
-          <StatusPill tone={rejection ? 'danger' : 'warning'} label={t(rejection ? 'rejected' : 'waiting')} />
         </Column>
       </Row>
       {rejection && (

@@ -9,6 +9,11 @@ import { useConfigStore } from '@/stores/configStore';
 
 import { useCacheRefresh } from './useCacheRefresh';
 
+/** This refresh downloads every page, so neither a single change nor a brief disconnection starts it. */
+function useRecordCacheRefresh(resource, enabled) {
+  useCacheRefresh(['recordCache', resource], () => refreshRecordCache(resource), { enabled, refetchOnReconnect: true });
+}
+
 /** Keeps the offline caches current and sends the queue. The signed-in layout calls it once. */
 export function useSync() {
   const { status, plan } = useConfigStore((state) => state.complex);
@@ -17,11 +22,8 @@ export function useSync() {
   useCacheRefresh(['config'], refreshConfig);
   useCacheRefresh(['directory'], refreshDirectory, { enabled: isActive });
   useCacheRefresh(['passes'], refreshPassCache, { enabled: isActive && plan.access });
-  // These keys are outside ['visits'] and ['parcels'], so that a single change does not download every page again.
-  useCacheRefresh(['recordCache', 'visits'], () => refreshRecordCache('visits'), { enabled: isActive && plan.access });
-  useCacheRefresh(['recordCache', 'parcels'], () => refreshRecordCache('parcels'), {
-    enabled: isActive && plan.parcels,
-  });
+  useRecordCacheRefresh('visits', isActive && plan.access);
+  useRecordCacheRefresh('parcels', isActive && plan.parcels);
 
   useEffect(() => startSync(), []);
 }

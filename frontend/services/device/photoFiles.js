@@ -39,3 +39,7 @@ export function deletePhoto(fileName) {
     getPhotoFile(fileName).delete();
   }
 }
+
+export function deleteTemporaryFile(uri) {
+  new File(uri).delete();
+}

@@ -5,11 +5,16 @@ import { useCacheStore } from '@/stores/cacheStore';
 import { buildCacheKey, writeCache } from './cacheStorage';
 import { runCoalesced } from './tasks';
 
+async function storeDirectory({ gates, units, residents, etag }) {
+  await writeCache({ gates, units, residents });
+  // The ETag is written last, so that a failed write is downloaded again.
+  await writeCache({ directoryEtag: etag });
+}
+
 async function downloadDirectory() {
   const directory = await fetchDirectory(useCacheStore.getState().directoryEtag);
   if (directory) {
-    const { gates, units, residents, etag } = directory;
-    await trackOperation(buildCacheKey('directoryEtag'), writeCache({ gates, units, residents, directoryEtag: etag }));
+    await trackOperation(buildCacheKey('directoryEtag'), storeDirectory(directory));
   }
 }
 

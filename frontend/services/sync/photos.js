@@ -65,6 +65,8 @@ export function clearUploads() {
 export async function savePhoto(uri) {
   const fileName = `${randomUUID()}.jpg`;
   await deviceServices.photoFiles.storePhoto(await compressPhoto(uri), fileName);
+  // The full-size original can show an identity document.
+  deviceServices.photoFiles.deleteTemporaryFile(uri);
   uploadPhoto(fileName);
   return fileName;
 }

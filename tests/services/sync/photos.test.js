@@ -3,7 +3,7 @@ import { savePhoto, uploadPhoto } from '@/services/sync/photos';
 import { replayQueue } from '@/services/sync/replay';
 import { submitRecord } from '@/services/sync/submission';
 import { setIsOnline } from '@/stores/connectionStore';
-import { deletePhoto, listPhotos } from '@tests/support/device/photoFiles';
+import { deletePhoto, deleteTemporaryFile, listPhotos } from '@tests/support/device/photoFiles';
 import { mockApi } from '@tests/support/mockApi';
 import {
   buildParcelRequest,
@@ -36,6 +36,12 @@ test.each([
 
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
   expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
+});
+
+test("deletes the camera's full-size original", async () => {
+  await uploadPhoto(await savePhoto('file:///cache/camera.jpg'));
+
+  expect(deleteTemporaryFile).toHaveBeenCalledWith('file:///cache/camera.jpg');
 });
 
 test('uploads a photo when it is taken, and not again on Save', async () => {

@@ -23,3 +23,5 @@ export async function buildUploadPart(fileName) {
 export function deletePhoto(fileName) {
   fileNames.delete(fileName);
 }
+
+export const deleteTemporaryFile = jest.fn();
