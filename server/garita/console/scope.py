@@ -19,7 +19,9 @@ def find_current_complex(request: ConsoleRequest) -> Complex | None:
     if not request.user.is_superuser:
         return request.user.staff.complex
     complexes = Complex.objects.order_by("name")
-    return complexes.filter(id=request.session.get(COMPLEX_SESSION_KEY)).first() or complexes.first()
+    if COMPLEX_SESSION_KEY in request.session:
+        complexes = complexes.filter(id=request.session[COMPLEX_SESSION_KEY])
+    return complexes.first()
 
 
 def has_current_complex(request: ConsoleRequest) -> bool:

@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, URLField
 from django.http import HttpResponse
 from django.shortcuts import redirect
 from django.urls import reverse
@@ -56,6 +56,7 @@ class ComplexAdmin(ConsoleAdmin):
     search_fields = ["name"]
     search_help_text = _("Name")
     ordering = ["name"]
+    formfield_overrides = {URLField: {"assume_scheme": "https"}}
     actions_detail = ["pause_service", "resume_service"]
     change_form_outer_before_template = "console/_paused_banner.html"
 

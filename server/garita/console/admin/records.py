@@ -83,5 +83,5 @@ def format_cell(value: Any, labels: dict[Any, str], time_zone: tzinfo) -> Cell:
     if isinstance(value, datetime):
         return value.astimezone(time_zone).replace(tzinfo=None, microsecond=0)
     if isinstance(value, list):
-        return ", ".join(labels.get(item, item) for item in value)
+        return ", ".join(labels[item] for item in value)
     return labels.get(value, value)

@@ -10,15 +10,18 @@ CONTACT_FIELDS = ("email", "phone", "whatsapp_username")
 # Building, hyphen and unit together must fit in a unit's label.
 MAX_LABEL_PART_LENGTH = (MAX_NAME_LENGTH - 1) // 2
 
+MESSAGE_BY_REFUSED_PATTERN = {
+    r"^(\d{4}-\d\d-\d\d )?\d\d:\d\d:\d\d$|^\d\d?/\d\d?/\d{4}$": _(
+        "The spreadsheet turned this into a date. Format the column as text, and type it again."
+    ),
+    r"^\d{1,3}([., ]\d{3})+$|^\d+[.,]0+$|^[\d.,]+[eE]\+\d+$": _(
+        "This looks like a formatted number. Write only digits, as in 1101, or use a hyphen, as in 1-101."
+    ),
+    r"^=|^#.*[!?]$": _("This is a formula, or a formula's error. Type the value itself."),
+    r"[\x00-\x1f\x7f-\x9f\ufffd]": _("This holds an unreadable character. Type it again."),
+}
 CELL_VALIDATORS = [
-    RegexValidator(
-        r"^(\d{4}-\d\d-\d\d )?\d\d:\d\d:\d\d$|^\d\d?/\d\d?/\d{4}$",
-        _("The spreadsheet turned this into a date. Format the column as text, and type it again."),
-        inverse_match=True,
-    ),
-    RegexValidator(
-        r"^=|^#.*[!?]$", _("This is a formula, or a formula's error. Type the value itself."), inverse_match=True
-    ),
+    RegexValidator(pattern, message, inverse_match=True) for pattern, message in MESSAGE_BY_REFUSED_PATTERN.items()
 ]
 validate_has_letter = RegexValidator(r"[^\W\d_]", _("A name needs at least one letter."))
 

@@ -26,6 +26,8 @@ MAX_COLUMN_COUNT = 100
 MAX_SHEET_ROW_NUMBER = 1_048_576
 MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
 ZERO_PADDED_FORMAT_PATTERN = re.compile(r"0+")
+# Zero-width and direction marks come along with text that is pasted from a phone's contacts.
+INVISIBLE_MARK_PATTERN = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 MISSING_HEADER_MESSAGE = _(
     "No row of column headings was found. The file needs a column named “Unit” and one named “Name”, "
     "as in the template."
@@ -54,7 +56,7 @@ def read_csv_rows(data: bytes) -> Iterator[Row]:
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
-            yield Row(row_number, [collapse_whitespace(cell) for cell in cells])
+            yield Row(row_number, [normalize_text(cell) for cell in cells])
     except csv.Error as error:
         raise RowError(row_number + 1, _("A quotation mark is not closed, or text follows it in its cell.")) from error
 
@@ -107,10 +109,10 @@ def read_sheet_rows(sheet: Any, *, max_row_number: int) -> Iterator[Row]:
 def format_cell(cell: Any) -> str:
     """Return the text that a spreadsheet shows for `cell`: "101" for 101.0, and "007" for 7 with the format 000."""
     if cell.data_type != "n" or not float(cell.value).is_integer():
-        return collapse_whitespace(str(cell.value))
+        return normalize_text(str(cell.value))
     digits = str(int(cell.value))
     return digits.zfill(len(cell.number_format)) if ZERO_PADDED_FORMAT_PATTERN.fullmatch(cell.number_format) else digits
 
 
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
+def normalize_text(text: str) -> str:
+    return " ".join(INVISIBLE_MARK_PATTERN.sub("", text).split())

@@ -60,6 +60,7 @@ def test_roster_is_found_behind_a_cover_sheet():
         "Unit,First Name,Full Name\nA-101,Ana,Ana Ruiz",
         "Bloco,Nº do Apto.,Nome do morador\nA,101,Ana Ruiz",
         "Unit,Name\nA-101,Ana Ruiz\na 101,ANA RUÍZ",
+        "Unit,Name\n\u202aA-101\u202c,Ana\u200b Ruiz",
         "Unit,Name,Email,Phone\nA-101,Ana Ruiz,N/A,no tiene",
     ],
 )
@@ -101,6 +102,10 @@ def test_units_with_the_same_digits_stay_distinct():
         ("Unit,Name\n1,Ana\nUnit,Name\n1,Luis", "Row 3: The headings appear again"),
         ("Unit,Name\n1,Ana\nTotal,1", "Row 3: Name “1”. A name needs at least one letter"),
         ("Unit,Name\n1,#REF!", "formula"),
+        ("Unit;Name\n1.101;Ana", "formatted number"),
+        ("Unit,Name\n101.0,Ana", "formatted number"),
+        ("Unit,Name\n1.1E+03,Ana", "formatted number"),
+        ("Unit,Name\n1,Mu\ufffdoz", "unreadable character"),
         ("Unit,Name,Email\n1,Ana,ana@", "Row 2: Email “ana@”. Enter a valid email"),
         ("Unit,Name,Phone\n1,Ana,555", "Row 2: Phone “555”. Enter one phone number"),
         ("Unit,Name,Phone\n1,Ana,2.2212346E+09", "Enter one phone number"),
