@@ -13,7 +13,7 @@ View = Callable[..., HttpResponseBase]
 def find_signed_in_resident(request: HttpRequest) -> Resident | None:
     if not request.user.is_authenticated:
         return None
-    return Resident.objects.select_related("unit__complex", "user").filter(user=request.user, active=True).first()
+    return Resident.objects.select_related("unit__complex").filter(user=request.user, active=True).first()
 
 
 def resident_required(plan_flag: str | None = None) -> Callable[[View], View]:

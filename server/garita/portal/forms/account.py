@@ -2,6 +2,7 @@ from typing import Any
 
 from django import forms
 from django.conf import settings
+from django.http import QueryDict
 from django.utils.translation import gettext_lazy as _
 
 from garita.complexes.models import Resident
@@ -34,10 +35,10 @@ class SettingsForm(forms.Form):
         widget=forms.TextInput({"autocapitalize": "none", "spellcheck": "false", "placeholder": _("Optional")}),
     )
 
-    def __init__(self, *args: Any, resident: Resident) -> None:
+    def __init__(self, data: QueryDict | None, *, resident: Resident) -> None:
         complex = resident.unit.complex
         initial = {"language": resident.get_language(complex), "whatsapp_username": resident.whatsapp_username}
-        super().__init__(*args, initial=initial)
+        super().__init__(data, initial=initial)
         self.resident = resident
         if not complex.plan_call_whatsapp:
             del self.fields["whatsapp_username"]

@@ -1,5 +1,6 @@
 """The pages and photos of the chat. Messages are sent, and marked as read, over the socket."""
 
+from typing import cast
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -7,6 +8,7 @@ from django.http import FileResponse, HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_POST
 
+from garita.accounts.models import User
 from garita.chat.models import MAX_MESSAGE_LENGTH, Message
 from garita.chat.selectors import list_resident_messages, list_resident_photos
 from garita.chat.services import get_or_create_thread
@@ -52,7 +54,7 @@ def upload_photo(request: HttpRequest, resident: Resident) -> JsonResponse:
         file = request.FILES.get("file")
         if file is None:
             raise InvalidImageError
-        photo = store_photo(complex=resident.unit.complex, uploaded_by=resident.user, file=file)
+        photo = store_photo(complex=resident.unit.complex, uploaded_by=cast(User, request.user), file=file)
     except ApiError as error:
         return JsonResponse(error.get_body(), status=error.status_code)
     return JsonResponse({"key": photo.id}, status=201)
