@@ -1,5 +1,5 @@
 import { tz, tzOffset } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -23,7 +23,9 @@ export function createDateFormatters({ timeZone, language, now, t }) {
 
   const parseDate = (value) => (typeof value === 'string' ? parseISO(value, options) : value);
   const formatPattern = (value, pattern) => format(parseDate(value), pattern, options);
-  const countDaysAgo = (value) => differenceInCalendarDays(now, parseDate(value), options);
+  const getDayKey = (value) => formatPattern(value, 'yyyy-MM-dd');
+  // Subtracting day keys takes fewer Intl calls than differenceInCalendarDays, and this runs for every list row.
+  const countDaysAgo = (value) => (Date.parse(getDayKey(now)) - Date.parse(getDayKey(value))) / millisecondsInDay;
   const countMinutes = (from, to) => Math.max(differenceInMinutes(to, from), 0);
   const formatTime = (value) => formatPattern(value, 'HH:mm');
 
@@ -70,6 +72,7 @@ export function createDateFormatters({ timeZone, language, now, t }) {
   }
 
   return {
+    getDayKey,
     formatTime,
     formatDate,
     formatDay,
@@ -80,6 +83,5 @@ export function createDateFormatters({ timeZone, language, now, t }) {
     formatTimeOrDay: (value) => (countDaysAgo(value) === 0 ? formatTime(value) : formatDay(value)),
     formatTimeOrMoment: (value) =>
       countDaysAgo(value) === 0 ? formatTime(value) : `${formatDayInSentence(value)}, ${formatTime(value)}`,
-    getDayKey: (value) => formatPattern(value, 'yyyy-MM-dd'),
   };
 }

@@ -8,7 +8,7 @@ import { useFeatures } from '@/hooks/ui/useFeatures';
 
 export default function ScanDetails({ result: { pass, resident, openVisit, pendingParcelCount, oldestParcelAt } }) {
   const { t } = useTranslation('scanner');
-  const { formatDayTime, formatMoment } = useDateFormat();
+  const { formatDayTime, formatTimeOrMoment } = useDateFormat();
   const { hasParcels } = useFeatures();
 
   return (
@@ -31,7 +31,7 @@ export default function ScanDetails({ result: { pass, resident, openVisit, pendi
           title={t('result.parcelsWaiting', { count: pendingParcelCount })}
           subtitle={
             oldestParcelAt &&
-            t('result.oldestParcel', { count: pendingParcelCount, moment: formatMoment(oldestParcelAt) })
+            t('result.oldestParcel', { count: pendingParcelCount, time: formatTimeOrMoment(oldestParcelAt) })
           }
         />
       )}

@@ -18,5 +18,6 @@ export default StyleSheet.create({
     backgroundColor: COLORS.tabBar,
   },
   content: { flexShrink: 1, padding: SPACING.lg },
+  footer: { marginTop: SPACING.sm },
   fill: { flex: 1 },
 });
