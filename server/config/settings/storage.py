@@ -4,11 +4,13 @@ REQUEST_THREAD_COUNT = 4
 
 DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres:///garita")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-# Socket handlers use the connections that the request threads leave.
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": REQUEST_THREAD_COUNT + 2,
-    "timeout": 5,
+DATABASES["default"]["OPTIONS"] = {
+    # Socket handlers use the connections that the request threads leave.
+    "pool": {"min_size": 1, "max_size": REQUEST_THREAD_COUNT + 2, "timeout": 5},
+    # The joins of select_related only follow foreign keys, so searching for their best order takes longer than the
+    # query itself. So does compiling a query with JIT.
+    "options": "-c join_collapse_limit=1 -c jit=off",
+    **DATABASES["default"].get("OPTIONS", {}),
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
