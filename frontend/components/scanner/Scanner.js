@@ -61,7 +61,7 @@ export default function Scanner({ onScan, mode = 'token', hint, busy, inModal })
           onTypeCode={handleTypeCode}
         />
       ) : (
-        <Viewfinder busy={busy} hint={busy ? t('checking') : (hint ?? t('hint'))} />
+        <Viewfinder busy={busy} hint={hint} />
       )}
       <ReaderField
         active={isListening}

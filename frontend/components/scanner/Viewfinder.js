@@ -19,9 +19,11 @@ export default function Viewfinder({ hint, busy }) {
           {busy && <ActivityIndicator aria-hidden size="large" color={color} />}
         </View>
       </View>
-      <AppText variant="secondaryStrong" style={styles.hint}>
-        {hint}
-      </AppText>
+      {hint && (
+        <AppText variant="secondaryStrong" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
     </>
   );
 }

@@ -3,12 +3,19 @@ import styles from '@/styles/components/ui/ChipGroup.styles';
 import Chip from './Chip';
 import ChipRow from './ChipRow';
 import Field from './Field';
+import Row from './Row';
 
-/** A single choice among `options`. With `fill`, the chips grow to span the row. */
+function WrappingRow(rowProps) {
+  return <Row wrap gap="sm" {...rowProps} />;
+}
+
+/** A single choice among `options`. With `fill`, the chips span the row and wrap; otherwise they scroll. */
 export default function ChipGroup({ label, options, value, onChange, error, hint, fill, 'aria-label': ariaLabel }) {
+  const Container = fill ? WrappingRow : ChipRow;
+
   return (
     <Field label={label} error={error} hint={hint}>
-      <ChipRow role="radiogroup" aria-label={ariaLabel ?? label}>
+      <Container role="radiogroup" aria-label={ariaLabel ?? label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -20,7 +27,7 @@ export default function ChipGroup({ label, options, value, onChange, error, hint
             style={fill && styles.fill}
           />
         ))}
-      </ChipRow>
+      </Container>
     </Field>
   );
 }

@@ -37,26 +37,30 @@ export default function ListRow({
         {icon && <IconTile icon={icon} tone={tone} />}
         {Boolean(avatarName) && <Avatar name={avatarName} tone={tone} />}
         <Column fill gap="xxs">
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="secondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          )}
+          <Row gap="sm">
+            <Column fill gap="xxs">
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </AppText>
+              {Boolean(subtitle) && (
+                <AppText variant="secondary" numberOfLines={2}>
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
+            {Boolean(meta || trailing) && (
+              <Column gap="xs" align="flex-end">
+                {Boolean(meta) && <AppText variant="secondary">{meta}</AppText>}
+                {trailing}
+              </Column>
+            )}
+          </Row>
           {Boolean(tags) && (
             <Row wrap gap="xs" style={styles.tags}>
               {tags}
             </Row>
           )}
         </Column>
-        {Boolean(meta || trailing) && (
-          <Column gap="xs" align="flex-end">
-            {Boolean(meta) && <AppText variant="secondary">{meta}</AppText>}
-            {trailing}
-          </Column>
-        )}
         {checked !== undefined && <CheckMark checked={checked} />}
         {chevron && <Icon name="chevron-forward" color="textSecondary" />}
       </Content>

@@ -9,6 +9,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,
+    paddingHorizontal: SPACING.xxs,
     paddingTop: SPACING.xs,
     borderRadius: RADIUS.hero,
   },

@@ -3,11 +3,12 @@ import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SIZES, SPACING } from '@/styles/theme';
 
 export default StyleSheet.create({
-  area: { flex: 1, minHeight: SIZES.button, alignItems: 'center', justifyContent: 'center' },
+  // At least as high as the two camera buttons beside it.
+  area: { flex: 1, minHeight: SIZES.touchTarget * 2 + SPACING.sm, alignItems: 'center', justifyContent: 'center' },
   frame: {
     position: 'absolute',
     height: '54%',
-    minHeight: SIZES.button,
+    minHeight: SIZES.disc,
     maxHeight: SIZES.viewfinder,
     aspectRatio: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
-  fill: { flexGrow: 1 },
+  fill: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

@@ -7,5 +7,5 @@ export default StyleSheet.create({
   row: { minHeight: SIZES.touchTarget, paddingVertical: SPACING.sm },
   divider: { borderTopWidth: SIZES.border, borderTopColor: COLORS.border },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -16,9 +16,10 @@ export default StyleSheet.create({
   // A locked picker keeps its value readable.
   opaque: { opacity: 1 },
   icon: { marginLeft: SPACING.md },
-  text: { flex: 1, minWidth: 0, padding: SPACING.md },
+  text: { flex: 1, minWidth: 0, paddingHorizontal: SPACING.md },
   input: {
     alignSelf: 'stretch',
+    paddingVertical: SPACING.md,
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: COLORS.text,
