@@ -1,18 +1,19 @@
 import { notificationAsync } from 'expo-haptics';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { playFeedback } from '@/services/feedback';
 import { submitRecord } from '@/services/sync/submission';
 import { buildVisit } from '@tests/support/builders/visits';
+import { pressButton } from '@tests/support/interactions';
 import { mockApi } from '@tests/support/mockApi';
-import { advanceTime, renderApp } from '@tests/support/renderApp';
+import { renderApp } from '@tests/support/renderApp';
 
 const { audioPlayer } = require('expo-audio');
 
 test('switches the language at once', async () => {
   await renderApp({ url: '/profile' });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Español' }));
+  await pressButton('Español', 'radio');
 
   expect(await screen.findByRole('heading', { name: 'Perfil' })).toBeOnTheScreen();
 });
@@ -26,7 +27,7 @@ test('plays sounds by default', () => {
 test('mutes sounds and keeps haptics', async () => {
   await renderApp({ url: '/profile' });
 
-  fireEvent.press(screen.getByRole('switch', { name: /Mute sounds/ }));
+  await pressButton(/Mute sounds/, 'switch');
   playFeedback('valid');
 
   expect(audioPlayer.play).not.toHaveBeenCalled();
@@ -37,9 +38,8 @@ test('signs out after a confirmation', async () => {
   mockApi.onPost('/auth/logout').reply(204);
   await renderApp({ url: '/profile' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out now' }));
-  await advanceTime(0);
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
 
   expect(screen).toHavePathname('/sign-in');
 });
@@ -49,7 +49,7 @@ test('says how many records are unsent before signing out', async () => {
   await renderApp({ url: '/profile' });
   await act(() => submitRecord({ type: 'exitVisit', record: buildVisit() }));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(screen.getByText(/^1 record has not been sent yet/)).toBeOnTheScreen();
 });

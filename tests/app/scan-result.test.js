@@ -1,10 +1,11 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildComplex } from '@tests/support/builders/config';
 import { buildPassScan, buildResidentScan, OTHER_TOKEN, PASS_TOKEN } from '@tests/support/builders/scans';
 import { buildVisit } from '@tests/support/builders/visits';
+import { pressButton } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
@@ -14,11 +15,6 @@ async function openScanResult(scanResponse, appOptions) {
   await renderApp(appOptions);
   await submitReaderInput(PASS_TOKEN);
   await screen.findByRole('heading', { name: 'Scan Result' });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
 }
 
 describe('a pass', () => {
@@ -49,6 +45,17 @@ describe('a pass', () => {
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /entry/ })).not.toBeOnTheScreen();
+  });
+
+  test('logs an entry with two taps and returns to the scanner', async () => {
+    mockApi.onPost('/visits').reply(201, buildVisit());
+    await openScanResult(buildPassScan());
+
+    await pressButton('Register entry');
+    await pressButton('Save entry');
+
+    expect(getPostedBodies('/visits')).toHaveLength(1);
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
 
   test('logs the exit of a guest inside with one tap and returns to the scanner', async () => {

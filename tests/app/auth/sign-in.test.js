@@ -1,16 +1,16 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildComplex, buildStaff } from '@tests/support/builders/config';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
-import { advanceTime, renderApp } from '@tests/support/renderApp';
+import { renderApp } from '@tests/support/renderApp';
 
 const SESSION = { token: 'token', sessionId: 'session-1', staff: buildStaff(), complex: buildComplex() };
 
 async function submitCredentials({ email = 'diego@example.com', password = 'correct horse' } = {}) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await advanceTime(0);
+  await typeText('Email', email);
+  await typeText('Password', password);
+  await pressButton('Sign in');
 }
 
 test('redirects a signed-out user from a protected route', async () => {
@@ -91,8 +91,7 @@ test('signs in with Try again once the server is reachable', async () => {
   await renderApp({ isSignedIn: false });
   await submitCredentials();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await advanceTime(0);
+  await pressButton('Try again');
 
   expect(screen).toHavePathname('/');
 });

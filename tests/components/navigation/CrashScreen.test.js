@@ -1,10 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { getDraft, saveDraft } from '@/services/sync/drafts';
 import { buildPass } from '@tests/support/builders/passes';
 import { buildPassScan, PASS_TOKEN } from '@tests/support/builders/scans';
+import { pressButton } from '@tests/support/interactions';
 import { mockApi } from '@tests/support/mockApi';
-import { advanceTime, renderApp } from '@tests/support/renderApp';
+import { renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
 
 async function crashAndRestart() {
@@ -12,8 +13,7 @@ async function crashAndRestart() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   mockApi.onPost('/scans').reply(200, buildPassScan({ pass: buildPass({ validTo: 'not a date' }) }));
   await submitReaderInput(PASS_TOKEN);
-  fireEvent.press(await screen.findByRole('button', { name: 'Restart Garita' }));
-  await advanceTime(0);
+  await pressButton('Restart Garita');
 }
 
 test('restarts at Home after a render error', async () => {

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { buildPassScan, OTHER_TOKEN, PASS_TOKEN } from '@tests/support/builders/scans';
 import { deviceServices } from '@tests/support/device';
+import { pressButton, typeText } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
@@ -11,7 +12,7 @@ const { setCameraPermission } = require('expo-camera');
 
 async function typeWithReader(text, msPerCharacter) {
   for (let length = 1; length <= text.length; length += 1) {
-    fireEvent.changeText(screen.getByLabelText('Reader input'), text.slice(0, length));
+    await typeText('Reader input', text.slice(0, length));
     await advanceTime(msPerCharacter);
   }
   await submitReaderInput(text);
@@ -23,10 +24,9 @@ async function showToCamera(data) {
 }
 
 async function submitManualCode(code) {
-  fireEvent.press(screen.getByRole('button', { name: 'Type code' }));
-  fireEvent.changeText(screen.getByLabelText('Code'), code);
-  fireEvent.press(screen.getByRole('button', { name: 'Use code' }));
-  await advanceTime(0);
+  await pressButton('Type code');
+  await typeText('Code', code);
+  await pressButton('Use code');
 }
 
 beforeEach(() => {
@@ -94,8 +94,7 @@ describe('camera', () => {
   test('is unmounted while another tab is open', async () => {
     await renderApp();
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Chat' }));
-    await advanceTime(0);
+    await pressButton('Chat', 'tab');
 
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
   });
@@ -103,8 +102,7 @@ describe('camera', () => {
   test('scans again after Back from Scan Result', async () => {
     await renderApp();
     await showToCamera(PASS_TOKEN);
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-    await advanceTime(0);
+    await pressButton('Back');
 
     await showToCamera(PASS_TOKEN);
 
@@ -113,11 +111,10 @@ describe('camera', () => {
 
   test('keeps the torch on for the next scan', async () => {
     await renderApp();
-    fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+    await pressButton('Torch', 'switch');
     await showToCamera(PASS_TOKEN);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Scan another' }));
-    await advanceTime(0);
+    await pressButton('Scan another');
 
     expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
   });
@@ -126,7 +123,7 @@ describe('camera', () => {
     await renderApp();
     fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'Camera in use' });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
@@ -138,7 +135,7 @@ describe('without the camera permission', () => {
   test('links to the system settings', async () => {
     await renderApp();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+    await pressButton('Open Settings');
 
     expect(deviceServices.openSettings).toHaveBeenCalledTimes(1);
   });
