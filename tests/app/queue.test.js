@@ -6,6 +6,7 @@ import { loadQueue } from '@/services/sync/queue';
 import { replayQueue } from '@/services/sync/replay';
 import { setIsOnline } from '@/stores/connectionStore';
 import { buildStaff } from '@tests/support/builders/config';
+import { pressButton } from '@tests/support/interactions';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { createPhotoFile, submitEntry } from '@tests/support/sync/dataLayer';
 import { startFakeServer } from '@tests/support/sync/fakeServer';
@@ -25,11 +26,6 @@ async function queueRejectedEntry() {
   await queueEntry();
   server.getRefusal = jest.fn().mockReturnValueOnce([404, { code: 'not_found', message: 'That unit was deleted.' }]);
   await act(replayQueue);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1);
 }
 
 describe('banner', () => {
