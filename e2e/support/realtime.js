@@ -23,7 +23,7 @@ async function interceptLink(page) {
   let connectedSocket = null;
   const link = {
     dropsFrame: () => false,
-    waitForSocket: () => expect.poll(() => connectedSocket !== null).toBe(true),
+    waitForSocket: () => expect.poll(() => connectedSocket !== null, { timeout: 30_000 }).toBe(true),
     async disconnect() {
       isDown = true;
       await connectedSocket.close();

@@ -64,7 +64,7 @@ export default function Composer({ threadId, onSend }) {
           maxLength={MAX_MESSAGE_LENGTH}
           value={text}
           style={styles.input}
-          inputStyle={!text && styles.singleLine}
+          inputStyle={styles.text}
           onChangeText={setText}
         />
         <IconButton

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import CountBadge from '@/components/ui/CountBadge';
 import ListRow from '@/components/ui/ListRow';
+import StatusPill from '@/components/ui/StatusPill';
+import { useOutboxMessages } from '@/hooks/chat/useOutboxMessages';
 import { useDateFormat } from '@/hooks/ui/useDateFormat';
 import { useConfigStore } from '@/stores/configStore';
 import { getFirstName } from '@/utils/names';
@@ -10,6 +12,7 @@ export default function ThreadRow({ thread, selected, onPress }) {
   const { t } = useTranslation('chat');
   const { formatTimeOrDay } = useDateFormat();
   const staffId = useConfigStore((state) => state.staff.id);
+  const hasFailedMessage = useOutboxMessages(thread.id).some(({ deliveryState }) => deliveryState === 'failed');
   const { unitLabel, lastMessage, lastMessageAt, unreadForGate } = thread;
 
   function formatPreview() {
@@ -23,6 +26,7 @@ export default function ThreadRow({ thread, selected, onPress }) {
   const previewText = formatPreview();
   const timeText = formatTimeOrDay(lastMessageAt);
   const unreadText = hasUnread && t('list.unread', { count: unreadForGate });
+  const failedText = hasFailedMessage && t('delivery.failed');
 
   return (
     <ListRow
@@ -30,9 +34,10 @@ export default function ThreadRow({ thread, selected, onPress }) {
       tone={hasUnread ? 'chat' : 'neutral'}
       title={unitLabel}
       subtitle={previewText}
+      tags={failedText && <StatusPill tone="danger" label={failedText} />}
       meta={timeText}
       trailing={<CountBadge count={unreadForGate} />}
-      aria-label={[unitLabel, unreadText, previewText, timeText].filter(Boolean).join(', ')}
+      aria-label={[unitLabel, unreadText, failedText, previewText, timeText].filter(Boolean).join(', ')}
       selected={selected}
       onPress={onPress}
     />

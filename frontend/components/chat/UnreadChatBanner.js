@@ -6,7 +6,7 @@ import { useUnreadSummary } from '@/hooks/chat/useUnreadSummary';
 
 export default function UnreadChatBanner() {
   const { t } = useTranslation('chat');
-  const { unreadCount, threadCount, latestMessage } = useUnreadSummary();
+  const { unreadCount, threadCount, latestMessage } = useUnreadSummary() ?? {};
 
   if (!latestMessage) return null;
 

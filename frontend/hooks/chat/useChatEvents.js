@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useSocketEvent } from '@/hooks/realtime/useSocketEvent';
 import { cacheMessage } from '@/services/chat/messageCache';
@@ -9,26 +9,28 @@ import { useUnreadSummary } from './useUnreadSummary';
 
 /** Keeps the chat queries current, and plays one sound for each resident's message, from the socket or the poll. */
 export function useChatEvents() {
-  const { latestMessage } = useUnreadSummary();
-  const lastAnnouncedTime = useRef(0);
-
-  /** Returns whether `message` is newer than every message announced so far. */
-  const announceMessage = useCallback((message) => {
-    const sentTime = Date.parse(message.sentAt);
-    if (sentTime <= lastAnnouncedTime.current) return false;
-    lastAnnouncedTime.current = sentTime;
-    playFeedback('message');
-    return true;
-  }, []);
+  const summary = useUnreadSummary();
+  // The send time of the newest known message. The first summary sets it without a sound.
+  const newestTime = useRef(null);
 
   useSocketEvent('message:new', (message) => {
     cacheMessage(message);
     refetchResource('chat');
-    if (message.sender === 'resident') announceMessage(message);
+    if (message.sender === 'resident' && Date.parse(message.sentAt) > (newestTime.current ?? 0)) {
+      newestTime.current = Date.parse(message.sentAt);
+      playFeedback('message');
+    }
   });
   useSocketEvent('thread:read', () => refetchResource('chat'));
 
   useEffect(() => {
-    if (latestMessage && announceMessage(latestMessage)) refetchResource('chat');
-  }, [latestMessage, announceMessage]);
+    if (!summary) return;
+    const polledTime = summary.latestMessage ? Date.parse(summary.latestMessage.sentAt) : 0;
+    newestTime.current = newestTime.current ?? polledTime;
+    if (polledTime > newestTime.current) {
+      newestTime.current = polledTime;
+      playFeedback('message');
+      refetchResource('chat');
+    }
+  }, [summary]);
 }

@@ -1,33 +1,26 @@
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorMessage, isConnectionError } from '@/services/api/errors';
-import { addToOutbox, OUTBOX_DRAFT_NAME, removeFromOutbox, sendOutboxMessage } from '@/services/chat/outbox';
+import { addToOutbox, removeFromOutbox, sendOutboxMessage } from '@/services/chat/outbox';
 import { getNow } from '@/services/clock';
 import { refetchResource } from '@/services/realtime/refetch';
 import { clearUploadedKey } from '@/services/sync/photos';
 import { useConfigStore } from '@/stores/configStore';
-import { useDraftStore } from '@/stores/draftStore';
 
-const MUTATION_KEY = ['sendMessage'];
+import { SEND_MUTATION_KEY, useOutboxMessages } from './useOutboxMessages';
+
 const MAX_RETRY_COUNT = 2;
 
-/**
- * Sends the guard's messages to a thread. `unsentMessages`, newest first, holds those that are not yet among the
- * server's `storedMessages`, each with a `deliveryState` of 'sending' or 'failed'.
- */
+/** Sends the guard's messages to a thread. `unsentMessages` holds those not yet among the server's `storedMessages`. */
 export function useOutbox(threadId, storedMessages) {
   const { showError } = useToast();
   const senderName = useConfigStore((state) => state.staff.name);
-  const outbox = useDraftStore((state) => state.drafts[OUTBOX_DRAFT_NAME]);
-  const sendingIds = useMutationState({
-    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
-    select: (mutation) => mutation.state.variables.id,
-  });
+  const outboxMessages = useOutboxMessages(threadId);
   const { mutate: deliverMessage } = useMutation({
-    mutationKey: MUTATION_KEY,
+    mutationKey: SEND_MUTATION_KEY,
     mutationFn: sendOutboxMessage,
     // Mutations of one scope run in order, so a text never overtakes the photo before it.
     scope: { id: threadId },
@@ -44,8 +37,9 @@ export function useOutbox(threadId, storedMessages) {
   });
 
   const storedIds = new Set(storedMessages.map(({ id }) => id));
-  const outboxMessages = outbox?.messages.filter((message) => message.threadId === threadId) ?? [];
-  const deliveredMessage = outboxMessages.find(({ id }) => storedIds.has(id) && !sendingIds.includes(id));
+  const deliveredMessage = outboxMessages.find(
+    ({ id, deliveryState }) => deliveryState === 'failed' && storedIds.has(id),
+  );
 
   // The server can store a message although every ack for it was lost.
   useEffect(() => {
@@ -61,9 +55,7 @@ export function useOutbox(threadId, storedMessages) {
     deliverMessage(message);
   }
 
-  const unsentMessages = outboxMessages
-    .filter(({ id }) => !storedIds.has(id))
-    .map((message) => ({ ...message, deliveryState: sendingIds.includes(message.id) ? 'sending' : 'failed' }));
+  const unsentMessages = outboxMessages.filter(({ id }) => !storedIds.has(id));
 
   return { unsentMessages, sendMessage, retryMessage: deliverMessage };
 }

@@ -1,13 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
 import { useIsOnline } from '@/hooks/sync/useIsOnline';
+import { useDebouncedSearch } from '@/hooks/ui/useDebouncedSearch';
 import { buildThreadsQuery } from '@/services/api/chat';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
 export function useThreads(searchText) {
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const debouncedText = useDebouncedSearch(searchText);
   // Offline, the previous rows would stay as if they matched the new search.
   const placeholderData = useIsOnline() ? keepPreviousData : undefined;
 

@@ -1,5 +1,5 @@
 import { useUnreadSummary } from './useUnreadSummary';
 
 export function useUnreadCount() {
-  return useUnreadSummary().unreadCount;
+  return useUnreadSummary()?.unreadCount ?? 0;
 }

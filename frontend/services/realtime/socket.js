@@ -3,7 +3,7 @@ import { io } from 'socket.io-client';
 
 import { useSocketStore } from '@/stores/socketStore';
 
-const ACK_TIMEOUT_MS = 8_000;
+const RESPONSE_TIMEOUT_MS = 8_000;
 const MAX_RECONNECTION_DELAY_MS = 5_000;
 
 // Kept outside the socket, because screens subscribe before it exists and outlive its replacement.
@@ -31,6 +31,8 @@ export function openSocket({ apiUrl, token, language }) {
     auth: { token, language },
     // Long polling needs sticky sessions, which several Uvicorn workers on one port do not have.
     transports: ['websocket'],
+    // A stalled attempt would otherwise block the next one for 20 s.
+    timeout: RESPONSE_TIMEOUT_MS,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
   });
   let reconnectionTimer;
@@ -69,7 +71,7 @@ export async function emitWithAck(event, payload) {
     throw new AxiosError(`Cannot emit ${event} while disconnected`, AxiosError.ERR_NETWORK);
   }
   const ack = await currentSocket
-    .timeout(ACK_TIMEOUT_MS)
+    .timeout(RESPONSE_TIMEOUT_MS)
     .emitWithAck(event, payload)
     .catch((error) => {
       throw AxiosError.from(error, AxiosError.ETIMEDOUT);

@@ -48,11 +48,17 @@ class Message(UuidModel):
     photo = models.ForeignKey(Photo, models.PROTECT, null=True, blank=True, related_name="messages")
     sent_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True, blank=True)
+    is_mailed = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         indexes = [
             models.Index(fields=["thread", "-sent_at", "-id"], name="message_recent"),
             models.Index(fields=["thread", "sender"], condition=models.Q(read_at=None), name="message_unread"),
+            models.Index(
+                fields=["sent_at"],
+                condition=models.Q(sender="gate", read_at=None, is_mailed=False),
+                name="message_unmailed",
+            ),
         ]
 
     def __str__(self) -> str:

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { buildGateMessage } from '@tests/support/builders/chat';
+import { buildGateMessage, buildThread } from '@tests/support/builders/chat';
 import { mockThread, THREAD_URL } from '@tests/support/chat';
 import { deviceServices } from '@tests/support/device';
 import { pressButton, typeText } from '@tests/support/interactions';
-import { mockApi } from '@tests/support/mockApi';
+import { buildPage, mockApi } from '@tests/support/mockApi';
 import { pressShutter } from '@tests/support/photos';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { fakeSocket } from '@tests/support/socket';
@@ -196,6 +196,16 @@ describe('a failed message', () => {
 
     expect(await screen.findByText(/· Sent$/)).toBeOnTheScreen();
     expect(new Set(getSentIds()).size).toBe(1);
+  });
+
+  test('marks its thread in the list', async () => {
+    mockApi.onGet('/chat/threads').reply(200, buildPage([buildThread()]));
+    await renderFailedMessage();
+
+    await pressButton('Back');
+    await pressButton('Chat', 'tab');
+
+    expect(await screen.findByRole('button', { name: /^B-202, Not sent/ })).toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {

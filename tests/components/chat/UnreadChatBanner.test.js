@@ -39,6 +39,14 @@ test('a new message plays one sound, although the poll also reports it', async (
   expect(audioPlayer.play).toHaveBeenCalledTimes(1);
 });
 
+test('a message that was already unread at the start plays no sound', async () => {
+  await renderHome([buildMessage()]);
+
+  await screen.findByText('B-202 · 1 new message');
+
+  expect(audioPlayer.play).not.toHaveBeenCalled();
+});
+
 test("another guard's message plays no sound", async () => {
   await renderHome();
 

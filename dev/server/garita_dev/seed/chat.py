@@ -57,5 +57,6 @@ def seed_chat(demo: Demo) -> None:
                 photo=save_photo(draw_vehicle(vehicle_plate), complex=demo.complex) if vehicle_plate else None,
                 sent_at=sent_at,
                 read_at=sent_at if is_read else None,
+                is_mailed=True,
             )
             record_last_message(message)

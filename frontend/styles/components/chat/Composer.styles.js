@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { SIZES } from '@/styles/theme';
+import { TYPOGRAPHY } from '@/styles/theme';
 
 export default StyleSheet.create({
   input: { flex: 1 },
-  singleLine: { height: SIZES.touchTarget },
+  text: { lineHeight: TYPOGRAPHY.body.lineHeight, fieldSizing: 'content' },
 });
