@@ -15,7 +15,7 @@ from garita.complexes.validators import validate_whatsapp_username
 MAX_EMAIL_LENGTH = 254
 # Any other character marks an extension, a second number or scientific notation, which the parser would misread.
 PHONE_PATTERN = re.compile(r"'?[\d\s+().\u2010-\u2015-]+")
-FORMER_MEXICAN_MOBILE_PATTERN = re.compile(r"^\+521(?=\d{10}$)")
+FORMER_MEXICAN_MOBILE_PATTERN = re.compile(r"\+521(?P<national_number>\d{10})")
 INVALID_PHONE_MESSAGE = _("Enter one phone number with its area code. Start a foreign one with + and its country code.")
 
 
@@ -44,13 +44,15 @@ def parse_phone(text: str, country: str) -> str:
     """Return `text` in E.164 format, or "" if it is empty. A number without a country code belongs to `country`."""
     if not text:
         return ""
+    if not PHONE_PATTERN.fullmatch(text):
+        raise ValidationError(INVALID_PHONE_MESSAGE)
     try:
         number = phonenumbers.parse(text, country)
-        e164_text = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
-        e164_text = FORMER_MEXICAN_MOBILE_PATTERN.sub("+52", e164_text)
-        is_valid = phonenumbers.is_valid_number(phonenumbers.parse(e164_text))
-    except phonenumbers.NumberParseException:
-        is_valid = False
-    if not is_valid or not PHONE_PATTERN.fullmatch(text):
+    except phonenumbers.NumberParseException as error:
+        raise ValidationError(INVALID_PHONE_MESSAGE) from error
+    e164_text = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    if match := FORMER_MEXICAN_MOBILE_PATTERN.fullmatch(e164_text):
+        return parse_phone(match["national_number"], "MX")
+    if not phonenumbers.is_valid_number(number):
         raise ValidationError(INVALID_PHONE_MESSAGE)
     return e164_text
