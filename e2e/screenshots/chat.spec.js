@@ -82,3 +82,19 @@ test('Service Paused', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Service paused' })).toBeVisible();
   await captureScreen(page, 'service-paused');
 });
+
+test('Chat and Service Paused in Spanish', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await page.goto('/chat');
+  await expect(page.getByText('Tú: Your parcel is at the gate')).toBeVisible();
+  await captureScreen(page, 'chat-spanish');
+
+  await openThread(page, 'A-101');
+  await captureScreen(page, 'chat-thread-spanish');
+
+  await setComplexStatus('paused');
+  await expect(page.getByRole('heading', { name: 'Servicio en pausa' })).toBeVisible();
+  await captureScreen(page, 'service-paused-spanish');
+});
