@@ -30,7 +30,7 @@ class VisitListView(VisitApiView):
     def get_queryset(self) -> QuerySet[Visit]:
         return Visit.objects.filter_listed_for(self.staff)
 
-    @extend_schema(operation_id="listVisits")
+    @extend_schema(operation_id="listVisits", responses=VisitSerializer(many=True))
     def get(self, request: Request) -> Response:
         """Search the log. A guard gets the visits that entered or left by their gate, and an admin gets all."""
         # Choosing the page first spares the joins for the thousands of matches that are not on it.
