@@ -6,6 +6,7 @@ import { configureBarcodeDecoder } from './barcodeDecoder';
 import * as appUpdates from './standIns/appUpdates';
 import DatePicker from './standIns/DatePicker';
 import { openSettings } from './standIns/openSettings';
+import { openURL } from './standIns/openURL';
 import * as photoFiles from './standIns/photoFiles';
 import PhotoViewer from './standIns/PhotoViewer';
 import * as tokenStore from './standIns/tokenStore';
@@ -14,4 +15,15 @@ import * as webrtc from './standIns/webrtc';
 const apiUrl = `http://${window.location.hostname}:${Number(window.location.port) - PREVIEW_PORT_OFFSET}`;
 
 configureBarcodeDecoder();
-registerApp({ apiUrl, appUpdates, DatePicker, openSettings, photoFiles, PhotoViewer, pushService, tokenStore, webrtc });
+registerApp({
+  apiUrl,
+  appUpdates,
+  DatePicker,
+  openSettings,
+  openURL,
+  photoFiles,
+  PhotoViewer,
+  pushService,
+  tokenStore,
+  webrtc,
+});

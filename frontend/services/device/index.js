@@ -1,4 +1,4 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 
 import * as appUpdates from './appUpdates';
 import DatePicker from './DatePicker';
@@ -12,6 +12,7 @@ export const deviceServices = {
   appUpdates,
   DatePicker,
   openSettings,
+  openURL,
   photoFiles,
   PhotoViewer,
   pushService,

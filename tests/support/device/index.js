@@ -11,6 +11,7 @@ export const deviceServices = {
   appUpdates,
   DatePicker,
   openSettings: jest.fn(),
+  openURL: jest.fn(async () => {}),
   photoFiles,
   PhotoViewer,
   pushService,
