@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import ConfirmModal from '@/components/modals/ConfirmModal';
 import Column from '@/components/ui/Column';
 import Note from '@/components/ui/Note';
+import Row from '@/components/ui/Row';
 import Screen from '@/components/ui/Screen';
 import StatusPill from '@/components/ui/StatusPill';
 import { useHangUp } from '@/hooks/calls/useHangUp';
+import styles from '@/styles/components/calls/ActiveCall.styles';
 
 import AppCallControls from './AppCallControls';
 import CallHeading from './CallHeading';
@@ -20,14 +22,17 @@ export default function ActiveCall({ call }) {
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   usePreventRemove(true, () => setIsConfirmingEnd(true));
 
-  const controls =
-    call.channel === 'app' ? (
-      <AppCallControls call={call} />
-    ) : (
-      <Column align="center">
-        <EndButton />
-      </Column>
-    );
+  const controls = (
+    <Column style={styles.controls}>
+      {call.channel === 'app' ? (
+        <AppCallControls call={call} />
+      ) : (
+        <Row justify="center">
+          <EndButton />
+        </Row>
+      )}
+    </Column>
+  );
 
   return (
     <Screen task="calls" scroll centered footer={controls}>

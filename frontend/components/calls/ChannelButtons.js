@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmModal from '@/components/modals/ConfirmModal';
+import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import Column from '@/components/ui/Column';
 import Note from '@/components/ui/Note';
@@ -35,7 +36,9 @@ export default function ChannelButtons({ resident, unitLabel }) {
     return openSettings();
   }
 
-  if (!resident.hasContact) return <Note icon="information-circle">{t('noContactHelp')}</Note>;
+  if (!resident.hasContact) {
+    return <Banner tone="neutral" icon="information-circle" title={t('noContact')} message={t('noContactHelp')} />;
+  }
   return (
     <>
       <Column gap="xs">

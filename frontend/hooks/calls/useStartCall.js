@@ -1,6 +1,6 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '@/contexts/DeviceContext';
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import { failCall, startCall } from '@/services/calls/activeCall';
@@ -9,6 +9,7 @@ import { queryClient } from '@/services/queryClient';
 /** Returns a function that starts a call, opens WhatsApp for that channel, and shows any failure. */
 export function useStartCall() {
   const { t } = useTranslation('calls');
+  const { openURL } = useDevice();
   const { showError } = useToast();
 
   function handleStartError(error) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { buildCall, buildEndedCall } from '@tests/support/builders/calls';
 import { renderCallScreen, startCall } from '@tests/support/calls';
+import { deviceServices } from '@tests/support/device';
 import { pressButton } from '@tests/support/interactions';
 import { buildPage, getPostedBodies, mockApi } from '@tests/support/mockApi';
 
@@ -15,7 +15,7 @@ beforeEach(() => {
 test('opens the server’s link', async () => {
   await startCall('WhatsApp', callFields);
 
-  expect(Linking.openURL).toHaveBeenCalledWith('https://wa.me/ana.ruiz');
+  expect(deviceServices.openURL).toHaveBeenCalledWith('https://wa.me/ana.ruiz');
 });
 
 test.each([
@@ -41,7 +41,7 @@ test('asks again when the report is not saved', async () => {
 });
 
 test('logs a failure when the link does not open', async () => {
-  Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
+  deviceServices.openURL.mockRejectedValueOnce(new Error('No activity found'));
 
   await startCall('WhatsApp', callFields);
 
