@@ -25,6 +25,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmark', testDir: 'benchmark/app', testMatch: '*.benchmark.js', timeout: 1_800_000 },
   ],
   webServer: [
     {
