@@ -3,7 +3,9 @@
 Django's own ASGI handler starts a thread and opens a database connection for each concurrent request.
 """
 
+import gc
 import os
+from importlib import import_module
 
 import socketio
 from a2wsgi import WSGIMiddleware
@@ -16,3 +18,7 @@ django_application = WSGIMiddleware(get_wsgi_application(), workers=settings.REQ
 from garita.realtime.server import sio  # noqa: E402 (imports models, so Django must be set up first)
 
 application = socketio.ASGIApp(sio, other_asgi_app=django_application)
+
+# The loaded modules never become garbage. Freezing them cuts each full collection from a long pause to a short one.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()
