@@ -75,8 +75,7 @@ test('parcel intake and its mail', async ({ page, context }) => {
   await pressButton(page, 'Amazon');
   await pressButton(page, 'Scan the label');
   await captureWithText(page, 'parcel-intake-scan', 'Point at the barcode');
-  await pressButton(page, 'Close');
-  await page.getByLabel('Tracking number').fill('TBA300412978');
+  await scanWithReader(page, 'TBA300412978');
   await chooseUnit(page, 'Ana Ruiz');
   await page.getByLabel('Packages', { exact: true }).fill('2');
   await page.getByLabel('Courier password').fill('482913');

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { submitRecord } from '@/services/sync/submission';
 import { setIsOnline } from '@/stores/connectionStore';
 import { buildResident } from '@tests/support/builders/directory';
 import { buildDeliveredParcel, buildParcel } from '@tests/support/builders/parcels';
@@ -64,6 +65,24 @@ test('leaves a deselected parcel pending', async () => {
 
   expect(getPostedBodies(AMAZON_PATH)).toEqual([]);
   expect(getPostedBodies(DHL_PATH)).toHaveLength(1);
+});
+
+test('leaves out a parcel that the server has not stored yet', async () => {
+  mockApi.onPost('/parcels').reply(500);
+  await renderSelection();
+  const body = {
+    id: 'unsent',
+    unitId: 'unit-a101',
+    residentId: 'resident-ana',
+    courier: 'UPS',
+    tracking: '',
+    count: 1,
+  };
+
+  await act(() => submitRecord({ type: 'createParcel', body, photos: {} }));
+
+  expect(await screen.findByRole('checkbox', { name: /UPS/, disabled: true })).toHaveTextContent(/Not synced/);
+  expect(await screen.findByRole('button', { name: 'Hand over 3 packages' })).toBeEnabled();
 });
 
 test('says when another gate holds a parcel', async () => {

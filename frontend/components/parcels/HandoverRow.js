@@ -25,7 +25,7 @@ export default function HandoverRow({ parcel, ...rowProps }) {
         (isUnsent || isAtAnotherGate) && (
           <StatusPill
             tone="warning"
-            label={isUnsent ? t('tags.notSynced') : t('handover.heldAt', { gate: parcel.gateName })}
+            label={isUnsent ? t('records:flags.notSynced') : t('handover.heldAt', { gate: parcel.gateName })}
           />
         )
       }
