@@ -5,6 +5,7 @@ const {
   createPortalPass,
   decodeQrCode,
   openPortal,
+  openPortalPage,
   PORTAL_URL,
   requestSignInLink,
   waitForMail,
@@ -101,6 +102,15 @@ test('replaces the QR code after a confirmation', async ({ context }) => {
   const token = await readQrCode(page, 'Your QR code');
   expect(token).not.toBe(demo.tokens.residentA101);
   expect(await runServerCode(`print(Resident.objects.get(qr_token="${token}"))`)).toBe('Ana Ruiz');
+});
+
+test('signs out', async ({ context }) => {
+  const page = await openPortal(context);
+  await openPortalPage(page, 'settings/');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(page.getByRole('button', { name: 'Email me a link' })).toBeVisible();
 });
 
 test('closes an open portal page when the resident moves out', async ({ context }) => {

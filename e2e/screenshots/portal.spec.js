@@ -46,7 +46,7 @@ test('portal sign-in', async ({ page }) => {
 });
 
 test('portal pages', async ({ context }) => {
-  await sendGateMessages(['Your parcel is at the gate']);
+  await sendGateMessages(['Your taxi is here']);
   const page = await openPortal(context);
   await capturePages(page, 'default');
 

@@ -17,10 +17,12 @@
             <span class="icon-tile">{% icon "cube" %}</span>
           {% endif %}
           <div class="row-body">
-            <h2 class="row-title">{{ parcel.courier }}</h2>
+            <div class="row-heading">
+              <h2 class="row-title">{{ parcel.courier }}</h2>
+              <span class="pill">{% blocktranslate count count=parcel.count %}{{ count }} item{% plural %}{{ count }} items{% endblocktranslate %}</span>
+            </div>
             <p class="row-subtitle">{% blocktranslate with name=parcel.resident.name %}For {{ name }}{% endblocktranslate %}</p>
           </div>
-          <span class="pill">{% blocktranslate count count=parcel.count %}{{ count }} item{% plural %}{{ count }} items{% endblocktranslate %}</span>
         </div>
         <dl class="detail-list detail-list-compact">
           <div><dt>{% translate "Collect at" %}</dt><dd>{{ parcel.gate.name }}</dd></div>

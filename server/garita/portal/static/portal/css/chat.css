@@ -96,6 +96,5 @@ body:not([data-connection='offline']) .offline-banner,
 .composer textarea {
   min-height: var(--size-target);
   max-height: 8.5rem;
-  field-sizing: content;
   resize: none;
 }

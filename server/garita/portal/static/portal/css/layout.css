@@ -92,7 +92,7 @@ ul {
 
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(8.5rem, 40%), 1fr));
   gap: var(--space-2);
 }
 
@@ -170,6 +170,13 @@ ul {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
+}
+
+/* On a tall screen the page is centred, so that the main action stays near the content. */
+@media (min-width: 768px) and (min-height: 960px) {
+  body {
+    padding-block: calc(50dvh - 440px);
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -15,6 +15,12 @@ function updateSendButton() {
   sendButton.disabled = !socket.connected || !(textInput.value.trim() || attachedPhoto);
 }
 
+function fitTextInputHeight() {
+  textInput.style.height = 'auto';
+  const borderHeight = textInput.offsetHeight - textInput.clientHeight;
+  textInput.style.height = `${textInput.scrollHeight + borderHeight}px`;
+}
+
 function setAttachedPhoto(photo) {
   const preview = attachment.querySelector('img');
   URL.revokeObjectURL(preview.src);
@@ -37,6 +43,7 @@ async function handlePhotoChange() {
 
 function handleTextInput() {
   sessionStorage.setItem(draftKey, textInput.value);
+  fitTextInputHeight();
   updateSendButton();
 }
 
@@ -44,7 +51,7 @@ function handleSubmit(event) {
   event.preventDefault();
   sendMessage({ text: textInput.value.trim(), photo: attachedPhoto });
   textInput.value = '';
-  sessionStorage.removeItem(draftKey);
+  handleTextInput();
   setAttachedPhoto(null);
   textInput.focus();
 }
@@ -57,4 +64,4 @@ socket.on('connect', updateSendButton);
 socket.on('disconnect', updateSendButton);
 
 textInput.value ||= sessionStorage.getItem(draftKey) ?? '';
-updateSendButton();
+handleTextInput();
