@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/styles/theme';
+
 export default StyleSheet.create({
   fill: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });
