@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
+import { useDebouncedSearch } from '@/hooks/ui/useDebouncedSearch';
 import { buildPagedQuery } from '@/services/api/pagination';
 import { probeServer } from '@/services/sync/connection';
 import { storeFetchedRecords } from '@/services/sync/recordCache';
@@ -10,8 +10,6 @@ import { mergeById } from '@/utils/queueItems';
 
 import { useIsOnline } from './useIsOnline';
 import { useRecordsWithQueue } from './useRecordsWithQueue';
-
-const SEARCH_DEBOUNCE_MS = 200;
 
 function buildListQuery(resource, params) {
   const options = buildPagedQuery({ queryKey: [resource, 'list', params], path: `/${resource}`, params });
@@ -34,7 +32,7 @@ function buildListQuery(resource, params) {
  */
 export function useRecordList({ resource, params, matchesRecord }) {
   const isOnline = useIsOnline();
-  const [q] = useDebounce(params.q, SEARCH_DEBOUNCE_MS);
+  const q = useDebouncedSearch(params.q ?? '');
   const query = useInfiniteQuery(buildListQuery(resource, { ...params, q }));
   const cachedRecords = useCacheStore((state) => state[resource]);
 
