@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ListRow from '@/components/ui/ListRow';
@@ -13,10 +13,16 @@ function UnitSearch({ value, onSelect }) {
   const { t } = useTranslation();
   const directoryQuery = useDirectory();
   const { units, residents } = directoryQuery;
-  const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText);
+  const listRef = useRef(null);
+  // Not deferred: FlashList changes its layouts while rendering, and throws if that render is interrupted.
+  const [query, setQuery] = useState('');
   const unitIndex = useMemo(() => buildUnitIndex(units, residents), [units, residents]);
   const matchingUnits = useMemo(() => searchUnits(unitIndex, query), [unitIndex, query]);
+
+  function handleQueryChange(newQuery) {
+    listRef.current?.scrollToTop();
+    setQuery(newQuery);
+  }
 
   function renderUnit({ item: unit }) {
     return (
@@ -33,8 +39,9 @@ function UnitSearch({ value, onSelect }) {
 
   return (
     <>
-      <SearchField autoFocus value={searchText} onChange={setSearchText} placeholder={t('units.searchPlaceholder')} />
+      <SearchField autoFocus value={query} onChange={handleQueryChange} placeholder={t('units.searchPlaceholder')} />
       <QueryList
+        ref={listRef}
         query={directoryQuery}
         items={matchingUnits}
         renderItem={renderUnit}

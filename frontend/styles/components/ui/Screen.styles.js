@@ -15,5 +15,5 @@ export default StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   centered: { justifyContent: 'center' },
-  footer: { paddingVertical: SPACING.xs, backgroundColor: COLORS.page },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, backgroundColor: COLORS.page },
 });
