@@ -21,3 +21,5 @@ urlpatterns = [
     path("", RedirectView.as_view(url="/portal/")),
     re_path(r"^(?!admin|portal)", respond_not_found),
 ]
+
+handler500 = "garita.core.views.respond_server_error"

@@ -76,6 +76,12 @@ class ThrottledError(ApiError):
     message = _("Too many attempts. Try again in 15 minutes.")
 
 
+class ServerError(ApiError):
+    status_code = 500
+    code = "server_error"
+    message = _("Something went wrong on the server. Try again.")
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

@@ -2,8 +2,9 @@ from typing import Any
 
 from django.db.models.signals import post_save
 from django.dispatch import receiver
+from django.utils import timezone
 
-from garita.complexes.models import Resident
+from garita.complexes.models import Resident, Unit
 from garita.complexes.signals import resident_moved_out
 from garita.core.events import publish_data_changed
 from garita.passes.models import Pass
@@ -13,6 +14,13 @@ from garita.passes.services import revoke_pass
 @receiver(post_save, sender=Pass)
 def publish_pass_change(instance: Pass, **kwargs: Any) -> None:
     publish_data_changed(instance.complex_id, "passes")
+
+
+@receiver(post_save, sender=Unit)
+def mark_unit_passes_changed(instance: Unit, created: bool, **kwargs: Any) -> None:
+    """Devices cache each pass with the label of its unit, and fetch only the passes that changed."""
+    if not created and Pass.objects.filter(unit=instance).filter_active().update(updated_at=timezone.now()):
+        publish_data_changed(instance.complex_id, "passes")
 
 
 @receiver(resident_moved_out)

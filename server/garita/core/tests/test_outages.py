@@ -7,6 +7,7 @@ from django.db import OperationalError, connection
 
 from garita.visits.models import Visit
 from garita.visits.tests.builders import build_entry_body
+from tests.factories import PhotoFactory
 
 
 @pytest.fixture
@@ -48,3 +49,16 @@ def test_database_outage_gets_503(guard_client, path):
         response = guard_client.get(path)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
+@pytest.mark.parametrize(
+    ("accept_header", "expected_type"),
+    [("application/json, text/plain, */*", "application/json"), ("text/html,*/*;q=0.8", "text/html; charset=utf-8")],
+)
+def test_server_fault_answers_in_the_format_of_the_client(guard_client, complex, accept_header, expected_type):
+    photo = PhotoFactory(complex=complex, file="photos/deleted-from-disk.jpg")
+    guard_client.raise_request_exception = False
+
+    response = guard_client.get(f"/media/{photo.id}", headers={"Accept": accept_header})
+
+    assert (response.status_code, response["Content-Type"]) == (500, expected_type)

@@ -48,3 +48,14 @@ def test_since_includes_a_change_that_committed_late(guard_client, unit):
     passes = list_passes(guard_client, since=(guest_pass.updated_at + timedelta(seconds=59)).isoformat())
 
     assert len(passes) == 1
+
+
+def test_since_returns_the_passes_of_a_renamed_unit(guard_client, unit):
+    PassFactory(unit=unit)
+    Pass.objects.update(updated_at=timezone.now() - timedelta(hours=1))
+    unit.label = "D-404"
+    unit.save()
+
+    passes = list_passes(guard_client, since=timezone.now().isoformat())
+
+    assert [entry["unitLabel"] for entry in passes] == ["D-404"]
