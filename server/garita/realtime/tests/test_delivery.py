@@ -12,6 +12,13 @@ def read_pending_events(*clients):
     return [client.read_events_before(MARKER_EVENT) for client in clients]
 
 
+def send_and_wait_for_event(client, thread):
+    """Return the sent message once its event is published, which can be after its ack."""
+    ack = client.emit_with_ack("message:send", build_message_payload(thread))
+    client.read_events_before("message:new")
+    return ack["message"]
+
+
 def test_an_event_reaches_every_client_of_its_complex_on_both_workers_and_no_other(worker_urls, connect_staff, unit):
     guest_pass = PassFactory(unit=unit)
     own_sessions = StaffSessionFactory.create_batch(2, staff__complex=unit.complex)
@@ -43,9 +50,9 @@ def test_a_message_reaches_the_residents_of_its_unit_only(
     residents = [resident, ResidentFactory(unit=thread.unit), ResidentFactory(unit__complex=thread.complex)]
     resident_sockets = [connect_resident(worker_urls[0], each_resident) for each_resident in residents]
 
-    ack = connect_staff(worker_urls[1], guard_session).emit_with_ack("message:send", build_message_payload(thread))
+    message = send_and_wait_for_event(connect_staff(worker_urls[1], guard_session), thread)
 
-    expected_events = [("message:new", ack["message"])]
+    expected_events = [("message:new", message)]
     assert read_pending_events(*resident_sockets) == [expected_events, expected_events, []]
 
 
@@ -56,7 +63,7 @@ def test_a_resident_who_changes_unit_stops_receiving_the_former_thread(
     resident.unit = UnitFactory(complex=thread.complex)
     resident.save()
 
-    connect_staff(worker_urls[1], guard_session).emit_with_ack("message:send", build_message_payload(thread))
+    send_and_wait_for_event(connect_staff(worker_urls[1], guard_session), thread)
 
     assert read_pending_events(resident_socket) == [[]]
 
