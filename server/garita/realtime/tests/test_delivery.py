@@ -1,4 +1,4 @@
-from garita.core.events import event_manager
+from garita.core.events import publish_event
 from garita.passes.services import revoke_pass
 from garita.realtime.tests.support import build_message_payload
 from tests.factories import PassFactory, ResidentFactory, StaffSessionFactory, UnitFactory
@@ -8,7 +8,7 @@ MARKER_EVENT = "test:marker"
 
 def read_pending_events(*clients):
     """Return what each of `clients` received so far. Redis keeps the order, so a broadcast marks the end."""
-    event_manager.emit(MARKER_EVENT, {})
+    publish_event(room=None, event=MARKER_EVENT, payload={})
     return [client.read_events_before(MARKER_EVENT) for client in clients]
 
 
