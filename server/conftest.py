@@ -9,6 +9,7 @@ from rest_framework.test import APIClient
 
 from garita.accounts.models import Staff
 from garita.core.events import event_manager
+from garita.core.publishing import publishing_executor
 from tests import factories
 from tests.support import create_session_client, create_staff_client
 
@@ -22,6 +23,11 @@ PublishedEvent = namedtuple("PublishedEvent", ["room", "event", "payload"])
 def isolate_storage(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
     cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def publish_synchronously(monkeypatch):
+    monkeypatch.setattr(publishing_executor, "submit", lambda function: function())
 
 
 @pytest.fixture

@@ -6,7 +6,8 @@ from uuid import UUID
 
 import socketio
 from django.conf import settings
-from django.db import transaction
+
+from garita.core.publishing import publish_on_commit
 
 SESSION_ENDED_EVENT = "session:ended"
 
@@ -36,7 +37,7 @@ def publish_event(room: str | list[str], event: str, payload: Mapping[str, objec
 
     A failure is logged, and never fails the write.
     """
-    transaction.on_commit(lambda: event_manager.emit(event, payload, room=room), robust=True)
+    publish_on_commit(lambda: event_manager.emit(event, payload, room=room))
 
 
 def publish_data_changed(complex_id: UUID, resource: Literal["passes", "directory", "visits", "parcels"]) -> None:

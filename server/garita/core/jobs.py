@@ -1,7 +1,8 @@
 from celery import Task
-from django.db import transaction
+
+from garita.core.publishing import publish_on_commit
 
 
 def enqueue_on_commit(task: Task, *args: object) -> None:
     """Send `task` to a worker after the current transaction commits. A failure is logged, and never fails the write."""
-    transaction.on_commit(lambda: task.delay(*args), robust=True)
+    publish_on_commit(lambda: task.delay(*args))

@@ -1,4 +1,6 @@
 import socket
+from concurrent.futures import ThreadPoolExecutor
+from threading import Lock
 
 import pytest
 import redis
@@ -41,6 +43,19 @@ def test_entry_is_saved_without_redis(guard_client, unit, monkeypatch, closed_re
 
     assert response.status_code == 201
     assert Visit.objects.count() == 1
+
+
+def test_response_does_not_wait_for_its_event(guard_client, unit, monkeypatch, published_events, run_on_commit):
+    lock = Lock()
+    with ThreadPoolExecutor(max_workers=1) as blocked_executor, lock:
+        blocked_executor.submit(lock.acquire)
+        monkeypatch.setattr("garita.core.publishing.publishing_executor", blocked_executor)
+
+        with run_on_commit():
+            response = guard_client.post("/visits", build_entry_body(unit))
+
+        assert (response.status_code, published_events) == (201, [])
+    assert [event.payload for event in published_events] == [{"resource": "visits"}]
 
 
 @pytest.mark.parametrize("path", ["/health", "/visits"])
