@@ -6,7 +6,8 @@ DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres:///garita")
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["OPTIONS"] = {
     # Socket handlers use the connections that the request threads leave.
-    "pool": {"min_size": 1, "max_size": REQUEST_THREAD_COUNT + 2, "timeout": 5},
+    # reconnect_timeout ends the pool's exponential backoff, which would otherwise prolong an outage by minutes.
+    "pool": {"min_size": 1, "max_size": REQUEST_THREAD_COUNT + 2, "timeout": 5, "reconnect_timeout": 2},
     # The joins of select_related only follow foreign keys, so searching for their best order takes longer than the
     # query itself. So does compiling a query with JIT.
     "options": "-c join_collapse_limit=1 -c jit=off",
