@@ -51,7 +51,7 @@ test('a new complex goes from a spreadsheet to a valid scan', async ({ context, 
     await page.goto(CONSOLE_URL);
     await page.getByRole('link', { name: 'Create a pass' }).click();
     await page.getByLabel('Guest name').fill('Paula Ríos');
-    await page.locator('.field-unit').getByRole('combobox').click();
+    await page.getByRole('textbox', { name: 'Unit' }).click();
     await page.getByRole('option', { name: 'N-204' }).click();
     await saveForm(page);
     return page.getByText(/^(\d{4} ){4}\d{4}$/).innerText();
@@ -82,16 +82,47 @@ test('pausing and resuming in the console reaches the app', async ({ context, pa
   await expect(appPage.getByText('Fire drill until noon')).toBeHidden();
 });
 
-test('an export holds the rows of the current search', async ({ context }) => {
+test('an export holds the rows of the current search and filters', async ({ context }) => {
   const page = await openConsole(context);
-  await page.goto(`${CONSOLE_URL}visits/visit/?q=raul+mendez`);
+  await page.goto(`${CONSOLE_URL}visits/visit/?q=c305`);
+  await page.getByRole('button', { name: 'Filters', exact: true }).click();
+  await page.getByLabel('Supplier', { exact: true }).check();
+  await page.getByLabel('Everybody inside').check();
+  await page.getByRole('button', { name: 'Apply Filters' }).click();
+  await page.waitForURL(/type=supplier/);
 
   const downloadPromise = page.waitForEvent('download');
   await page.getByRole('link', { name: 'Export to CSV' }).click();
   const text = await fs.readFile(await (await downloadPromise).path(), 'utf8');
 
-  expect(text).toContain('Raúl Méndez');
-  expect(text).not.toContain('Hannah Lee');
+  expect(text.trim().split('\n').slice(1)).toEqual([expect.stringContaining('Raúl Méndez')]);
+});
+
+test('a mistaken import of several pages can be deleted', async ({ context }) => {
+  const page = await openConsole(context);
+  await page.goto(`${CONSOLE_URL}complexes/resident/import/`);
+  await chooseRoster(page, ['Unit,Name', ...Array.from({ length: 60 }, (_, index) => `Z-1,Mistake ${index}`)]);
+  await page.getByRole('button', { name: 'Confirm import' }).click();
+  await page.getByPlaceholder('Name or unit').fill('mistake');
+  await page.keyboard.press('Enter');
+  await page.waitForURL(/q=mistake/);
+
+  await page.locator('#action-toggle').check();
+  await page.getByRole('link', { name: 'Select all 60 residents' }).click();
+  await page.getByLabel('Select action to run').selectOption('delete_selected');
+  await page.getByRole('button', { name: 'Run' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('Successfully deleted 60 residents.')).toBeVisible();
+});
+
+test('the account menu switches the language', async ({ context }) => {
+  const page = await openConsole(context);
+
+  await page.getByText('Marta Salinas').click();
+  await page.getByRole('button', { name: 'español' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Entradas de hoy por hora' })).toBeVisible();
 });
 
 test('a roster preview that cannot be sent says so', async ({ context }) => {

@@ -96,14 +96,22 @@ test('details and forms', async ({ context }) => {
 });
 
 test('roster, cards and settings', async ({ context }) => {
-  await runServerCode('Resident.objects.filter(name="Priya Nair").update(name="María Guadalupe de los Ángeles " * 3)');
+  await runServerCode(
+    'Resident.objects.filter(name="Carlos Ibáñez").update(name="María Guadalupe de los Ángeles " * 3)',
+  );
   const page = await openConsole(context);
   await capturePath(page, 'import', 'complexes/resident/import/');
   await captureRosterPreview(page, 'import-preview', ROSTER_LINES);
   await captureRosterPreview(page, 'import-errors', [...ROSTER_LINES, ',Eva Gil', 'D-403,Leo Paz,leo@,555']);
   await capturePath(page, 'long-names', LIST_PATHS.residents);
+  await page.locator('input.action-select[name=_selected_action]').first().check();
+  await page.getByText('Marta Salinas').click();
+  await captureConsole(page, 'selection-and-account-menu');
   await capturePath(page, 'qr-cards', 'complexes/resident/print_all/');
   await page.pdf({ path: 'output/screenshots/console-qr-cards.pdf', format: 'Letter' });
+  await page.emulateMedia({ media: 'print' });
+  await page.locator('main').screenshot({ path: 'output/screenshots/console-qr-cards-print.png' });
+  await page.emulateMedia({ media: 'screen' });
   await page.goto(CONSOLE_URL);
   await openSection(page, 'Settings');
   await captureConsole(page, 'settings');

@@ -23,6 +23,7 @@ UNFOLD = {
         lambda request: static("portal/css/cards.css"),
         lambda request: static("console/css/unfold.css"),
         lambda request: static("console/css/components.css"),
+        lambda request: static("console/css/layout.css"),
     ],
     "SIDEBAR": {"navigation": "garita.console.navigation.build_navigation"},
 }

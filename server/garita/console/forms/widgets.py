@@ -23,7 +23,10 @@ class DateTimeInput(forms.DateTimeInput):
 
 
 class SearchSelect(AutocompleteSelect):
-    """Adds the placeholder that Select2 uses as the accessible name of an empty field."""
+    """Django's autocomplete, with a placeholder and an accessible name."""
+
+    class Media:
+        js = ["admin/js/autocomplete.js", "console/js/searchSelect.js"]
 
     def build_attrs(self, *args: Any, **kwargs: Any) -> dict[str, Any]:
         return {**super().build_attrs(*args, **kwargs), "data-placeholder": _("Type to search")}

@@ -1,7 +1,9 @@
+from django.core.management import call_command
 from django.urls import reverse
 
+from garita.accounts.models import User
 from garita.complexes.models import Complex
-from garita.console.tests.support import build_url, get_form_errors, submit_dialog, submit_form
+from garita.console.tests.support import build_url, create_console_client, get_form_errors, submit_dialog, submit_form
 from tests.factories import ComplexFactory
 
 SETTINGS_DATA = {"language": "en", "photo_retention_days": 90, "min_app_version": "1.0.0"}
@@ -9,8 +11,12 @@ PROFILE_DATA = {"name": "Villa Naranjos", "time_zone": "America/Bogota", "countr
 CREATION_DATA = PROFILE_DATA | {"gate_name": "Main Gate", "admin_name": "Julia", "admin_email": "julia@example.com"}
 
 
-def test_operator_of_an_empty_platform_starts_at_the_complexes(operator_client):
-    assert "No complexes yet" in operator_client.get(reverse("admin:index"), follow=True).text
+def test_first_operator_starts_at_the_empty_list_of_complexes(db):
+    call_command("createsuperuser", email="operator@example.com", interactive=False, verbosity=0)
+
+    response = create_console_client(User.objects.get()).get(reverse("admin:index"), follow=True)
+
+    assert "No complexes yet" in response.text
 
 
 def test_operator_creates_a_complex_with_its_first_admin(operator_client, deliver_mails):

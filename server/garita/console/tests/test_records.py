@@ -28,6 +28,11 @@ def test_list_shows_times_in_the_zone_of_the_complex(console_client, guard):
     assert "10 Jul 2025, 23:30" in console_client.get(build_url(Visit, "changelist")).text
 
 
+@pytest.mark.parametrize(("params", "expected_text"), [({}, "No visits yet"), ({"q": "nobody"}, "Nothing matches")])
+def test_empty_list_says_why(console_client, params, expected_text):
+    assert expected_text in console_client.get(build_url(Visit, "changelist"), params).text
+
+
 def test_visit_list_is_not_counted(console_client, guard):
     VisitFactory(entry_staff=guard)
 

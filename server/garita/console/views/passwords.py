@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.auth.tokens import default_token_generator
-from django.core.cache import cache
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.cache import never_cache
@@ -13,8 +12,8 @@ from django.views.decorators.debug import sensitive_post_parameters
 from garita.console.forms.accounts import NewPasswordForm, PasswordLinkForm
 from garita.console.services import get_password_users, send_password_link
 from garita.console.site import site
-
-LINK_INTERVAL_SECONDS = 5 * 60
+from garita.core.errors import ThrottledError
+from garita.portal.services.throttling import throttle_sign_in_request
 
 
 def request_password_link(request: HttpRequest) -> HttpResponse:
@@ -22,10 +21,15 @@ def request_password_link(request: HttpRequest) -> HttpResponse:
     form = PasswordLinkForm(request.POST or None)
     if not form.is_valid():
         return render_page(request, "request_link.html", form=form)
-    user = get_password_users().filter(email=form.cleaned_data["email"]).first()
-    if user and cache.add(f"password-link:{user.id}", True, LINK_INTERVAL_SECONDS):
+    email = form.cleaned_data["email"]
+    try:
+        throttle_sign_in_request(email=email, ip_address=request.META["REMOTE_ADDR"])
+    except ThrottledError as error:
+        form.add_error(None, error.message)
+        return render_page(request, "request_link.html", form=form)
+    if user := get_password_users().filter(email=email).first():
         send_password_link(user=user)
-    return render_page(request, "link_sent.html", email=form.cleaned_data["email"])
+    return render_page(request, "link_sent.html", email=email)
 
 
 @never_cache

@@ -8,6 +8,7 @@
     <link rel="icon" href="{% static 'portal/icon.svg' %}" />
     <link rel="stylesheet" href="{% static 'portal/css/theme.css' %}" />
     <link rel="stylesheet" href="{% static 'console/css/components.css' %}" />
+    <link rel="stylesheet" href="{% static 'console/css/layout.css' %}" />
     <link rel="stylesheet" href="{% static 'console/css/qr-cards.css' %}" />
   </head>
   <body>

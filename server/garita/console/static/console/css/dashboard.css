@@ -9,10 +9,14 @@
 }
 
 .checklist {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(190px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: var(--space-3);
   counter-reset: step;
+}
+
+.checklist li {
+  flex: 1 1 180px;
 }
 
 .checklist a {

@@ -87,6 +87,20 @@ a.bg-red-600 {
   font-weight: 600;
 }
 
+#result_list td.field-get_phone {
+  white-space: nowrap;
+}
+
+/* Lists sort by one column at a time. */
+.sortremove,
+.sortpriority {
+  display: none;
+}
+
+input:is([type='radio'], [type='checkbox']):not(:checked) {
+  border-color: var(--color-base-500);
+}
+
 #changelist-form .empty-state {
   position: relative;
   padding-block: 72px;

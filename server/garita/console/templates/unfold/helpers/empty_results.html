@@ -1,6 +1,6 @@
 {% load admin_urls console i18n %}
 <div class="card empty-state accent-brand">
-  {% if request.GET %}
+  {% if cl.params or cl.page_num > 1 %}
     <span class="icon-tile">{% symbol "search" %}</span>
     <h2 class="console-heading">{% translate "Nothing matches" %}</h2>
     <p>{% translate "Try fewer words, or other filters." %}</p>
