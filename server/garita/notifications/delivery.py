@@ -11,6 +11,9 @@ logger = logging.getLogger(__name__)
 
 MIN_PERMANENT_FAILURE_CODE = 500
 
+# If PostgreSQL stops between SMTP and the commit, the row stays pending. Its next attempt stores the status kept here.
+uncommitted_statuses: dict[UUID, OutgoingMail.Status] = {}
+
 
 def send_pending_mails() -> None:
     """Send every pending mail, oldest first. Raises OSError, and stops, if the mail server is unavailable."""
@@ -24,8 +27,11 @@ def send_pending_mail(mail_id: UUID) -> None:
     mail = OutgoingMail.objects.filter_sendable().select_for_update(skip_locked=True).filter(id=mail_id).first()
     if mail is None:
         return
-    mail.status = submit_to_mail_server(mail)
-    if mail.status != OutgoingMail.Status.PENDING:
+    status = uncommitted_statuses.get(mail_id) or submit_to_mail_server(mail)
+    if status != OutgoingMail.Status.PENDING:
+        uncommitted_statuses[mail_id] = status
+        transaction.on_commit(lambda: uncommitted_statuses.pop(mail_id))
+        mail.status = status
         # The content can hold a sign-in link, which must not stay in the database or its backups.
         mail.content = {}
         mail.save(update_fields=["status", "content"])

@@ -98,6 +98,18 @@ def test_sent_mail_is_not_sent_again(db, run_on_commit, mailoutbox):
     assert len(mailoutbox) == 1
 
 
+def test_mail_is_not_sent_again_after_a_lost_commit(db, mailoutbox):
+    queue_mail(recipient=RECIPIENT, content=build_content())
+    with transaction.atomic():
+        send_pending_mails()
+        transaction.set_rollback(True)
+
+    send_pending_mails()
+
+    assert len(mailoutbox) == 1
+    assert OutgoingMail.objects.get().status == "sent"
+
+
 def test_concurrent_workers_send_each_mail_once(transactional_db, monkeypatch, mailoutbox):
     monkeypatch.setattr(send_mail, "delay", Mock())
     recipients = [f"resident{index}@example.com" for index in range(5)]
