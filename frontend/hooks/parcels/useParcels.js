@@ -2,7 +2,7 @@ import { useRecordList } from '@/hooks/sync/useRecordList';
 import { matchesSearch } from '@/utils/searchText';
 
 /** Lists parcels, unsent ones included. An empty filter matches every parcel. */
-export function useParcels({ status, unitId, q }) {
+export function useParcels({ status, unitId, q = '' }) {
   return useRecordList({
     resource: 'parcels',
     params: { status, unitId, q },
