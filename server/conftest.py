@@ -2,7 +2,6 @@ from collections import namedtuple
 from datetime import timedelta
 
 import pytest
-from django.core.cache import cache
 from django.utils import timezone
 from hypothesis import settings as hypothesis_settings
 from rest_framework.test import APIClient
@@ -20,9 +19,8 @@ PublishedEvent = namedtuple("PublishedEvent", ["room", "event", "payload"])
 
 
 @pytest.fixture(autouse=True)
-def isolate_storage(settings, tmp_path):
+def isolate_media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
-    cache.clear()
 
 
 @pytest.fixture(autouse=True)

@@ -17,7 +17,6 @@ PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 STATIC_ROOT = None
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 # A server process that a test starts on the test database derives the same channel as the test itself.
 SOCKETIO_CHANNEL = f"test_{SOCKETIO_CHANNEL.removeprefix('test_')}"
 CELERY_TASK_ALWAYS_EAGER = True

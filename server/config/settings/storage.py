@@ -22,15 +22,6 @@ REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 REDIS_TIMEOUT_OPTIONS = {"socket_timeout": 0.25, "socket_connect_timeout": 0.25}
 SOCKETIO_CHANNEL = f"{REDIS_KEY_PREFIX}socketio"
 
-CACHES = {
-    "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
-        "LOCATION": REDIS_URL,
-        "KEY_PREFIX": f"{REDIS_KEY_PREFIX}cache",
-        "OPTIONS": REDIS_TIMEOUT_OPTIONS,
-    },
-}
-
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "var" / "static"))
 STATIC_URL = "/static/"

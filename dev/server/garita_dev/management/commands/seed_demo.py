@@ -1,14 +1,12 @@
 from typing import Any
 
 from django.apps import apps
-from django.conf import settings
 from django.contrib.auth.models import Permission
 from django.contrib.contenttypes.models import ContentType
 from django.core.management.base import BaseCommand, CommandParser
 from django.db import connection, transaction
 
 from garita.accounts.models import User
-from garita.core.views import redis_client
 from garita.media.models import Photo
 from garita_dev.demo import EMAILS
 from garita_dev.seed.calls import seed_calls
@@ -47,6 +45,3 @@ def delete_all_data() -> None:
         for model in apps.get_models(include_auto_created=True):
             if model not in (ContentType, Permission):
                 cursor.execute(f"DELETE FROM {connection.ops.quote_name(model._meta.db_table)}")
-    # cache.clear() would flush the whole Redis database, which other environments share.
-    for key in redis_client.scan_iter(f"{settings.CACHES['default']['KEY_PREFIX']}*"):
-        redis_client.delete(key)
