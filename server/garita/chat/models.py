@@ -29,7 +29,8 @@ class ChatThread(SearchableModel):
         return self.unit.label
 
     def get_search_values(self) -> list[str]:
-        return [self.unit.label, *self.unit.residents.filter(active=True).values_list("name", flat=True)]
+        resident_names = self.unit.residents.filter(active=True).values_list("name", flat=True)
+        return [*self.unit.get_search_values(), *resident_names]
 
 
 class Message(UuidModel):

@@ -42,6 +42,21 @@ def test_finds_a_thread_by_unit_or_resident(guard_client, complex, unit, query):
     assert list_unit_labels(guard_client, q=query) == ["A-101"]
 
 
+@pytest.mark.parametrize(("label", "query"), [("A-12", "12"), ("Casa 12", "casa12"), ("Torre 3-B", "torre b")])
+def test_finds_a_thread_by_any_spelling_of_its_unit(guard_client, complex, label, query):
+    MessageFactory(thread__unit__complex=complex, thread__unit__label=label, resident__name="Ana Ruiz")
+
+    assert list_unit_labels(guard_client, q=query) == [label]
+
+
+def test_does_not_find_a_thread_by_a_deleted_resident(guard_client, unit, resident):
+    GateMessageFactory(thread__unit=unit)
+
+    resident.delete()
+
+    assert list_unit_labels(guard_client, q="ruiz") == []
+
+
 def test_finds_a_thread_by_the_new_label_of_its_unit(guard_client, unit):
     MessageFactory(thread__unit=unit)
     unit.label = "Casa 7"
