@@ -27,8 +27,9 @@ def mail_unread_messages() -> None:
     )
     for thread, group in groupby(messages, attrgetter("thread")):
         thread_messages = list(group)
-        for resident in thread.unit.residents.filter(active=True, moved_in_at__lte=thread_messages[0].sent_at):
-            queue_unread_mail(resident=resident, messages=thread_messages)
+        for resident in thread.unit.residents.filter(active=True):
+            if visible_messages := [message for message in thread_messages if message.sent_at >= resident.moved_in_at]:
+                queue_unread_mail(resident=resident, messages=visible_messages)
     Message.objects.filter(id__in=[message.id for message in messages]).update(is_mailed=True)
 
 

@@ -62,6 +62,19 @@ def test_mails_only_the_residents_who_may_read_the_message(resident, thread, mai
     assert [mail.to for mail in mailoutbox] == [[resident.email]]
 
 
+def test_mails_a_new_resident_only_the_messages_since_their_move_in(complex, mailoutbox):
+    thread = ThreadFactory(unit__complex=complex)
+    GateMessageFactory(thread=thread, text="For the former tenant")
+    ResidentFactory(unit=thread.unit)
+    GateMessageFactory(thread=thread, text="Welcome")
+
+    run_task_after(31)
+
+    [mail] = mailoutbox
+    assert "Welcome" in mail.body
+    assert "For the former tenant" not in mail.body
+
+
 def test_markup_in_a_message_stays_text(thread, mailoutbox):
     GateMessageFactory(thread=thread, text="<script>alert(1)</script>")
 
