@@ -86,9 +86,11 @@ def sign_in_with_token(*, request: HttpRequest, token: str, link_type: LinkType)
 
 
 def end_portal_sessions(*, residents: Collection[Resident]) -> None:
-    """Invalidate the links, cookies and sockets of `residents`, as a change of their email requires."""
-    # Links and session cookies are both derived from the password hash.
-    User.objects.filter(resident__in=residents).update(password=make_password(None))
+    """Invalidate the links, cookies and sockets of `residents`, as a change of their email requires.
+
+    Without a user, each counts as not invited again, and cannot be called in the app until their next sign-in.
+    """
+    User.objects.filter(resident__in=residents).delete()
     for resident in residents:
         if resident.user_id:
             publish_event(get_resident_room(resident.id), SESSION_ENDED_EVENT, {})

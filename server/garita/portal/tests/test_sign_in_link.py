@@ -155,6 +155,13 @@ def test_ending_portal_sessions_closes_sockets(resident, resident_client, publis
     assert published_events == [(get_resident_room(resident.id), "session:ended", {})]
 
 
+def test_ending_portal_sessions_withdraws_the_app_channel(resident, resident_client, guard_client):
+    end_portal_sessions(residents=[resident])
+
+    [listed_resident] = guard_client.get("/directory").json()["residents"]
+    assert listed_resident["availableChannels"] == []
+
+
 def test_daily_task_deletes_expired_sessions(resident_client, time_machine):
     time_machine.shift(timedelta(days=181))
 
