@@ -5,15 +5,9 @@ from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import redirect, render
 from django.utils import timezone, translation
 
-from garita.complexes.models import Resident
+from garita.portal.selectors import find_active_resident
 
 View = Callable[..., HttpResponseBase]
-
-
-def find_signed_in_resident(request: HttpRequest) -> Resident | None:
-    if not request.user.is_authenticated:
-        return None
-    return Resident.objects.select_related("unit__complex").filter(user=request.user, active=True).first()
 
 
 def resident_required(plan_flag: str | None = None) -> Callable[[View], View]:
@@ -25,7 +19,7 @@ def resident_required(plan_flag: str | None = None) -> Callable[[View], View]:
     def decorate_view(view: View) -> View:
         @wraps(view)
         def call_view(request: HttpRequest, **kwargs: object) -> HttpResponseBase:
-            resident = find_signed_in_resident(request)
+            resident = find_active_resident(request.user)
             if resident is None:
                 return redirect("portal:sign-in")
             complex = resident.unit.complex

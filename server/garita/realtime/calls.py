@@ -21,33 +21,33 @@ def require_resident(client: Client) -> Resident:
     return client.resident
 
 
-@handle_event("call:receive", serializer=Serializer, feature="plan_call_app")
+@handle_event("call:receive", serializer=Serializer, plan_flag="plan_call_app")
 def handle_call_receive(client: Client, data: dict[str, Any]) -> dict[str, Any]:
     call = receive_call(resident=require_resident(client))
     return {"call": serialize_call(call), "ice_servers": build_ice_servers(call.id)} if call else {"call": None}
 
 
-@handle_event("call:accept", serializer=CallIdSerializer, feature="plan_call_app")
+@handle_event("call:accept", serializer=CallIdSerializer, plan_flag="plan_call_app")
 def handle_call_accept(client: Client, data: dict[str, Any]) -> None:
     accept_call(call_id=data["id"], resident=require_resident(client), socket_id=client.sid)
 
 
-@handle_event("call:decline", serializer=CallIdSerializer, feature="plan_call_app")
+@handle_event("call:decline", serializer=CallIdSerializer, plan_flag="plan_call_app")
 def handle_call_decline(client: Client, data: dict[str, Any]) -> None:
     decline_call(call_id=data["id"], resident=require_resident(client))
 
 
-@handle_event("call:connected", serializer=CallIdSerializer, feature="plan_call_app")
+@handle_event("call:connected", serializer=CallIdSerializer, plan_flag="plan_call_app")
 def handle_call_connected(client: Client, data: dict[str, Any]) -> None:
     confirm_connection(call_id=data["id"], resident=require_resident(client))
 
 
-@handle_event("call:end", serializer=CallIdSerializer, feature="plan_call_app")
+@handle_event("call:end", serializer=CallIdSerializer, plan_flag="plan_call_app")
 def handle_call_end(client: Client, data: dict[str, Any]) -> None:
     hang_up_call(call_id=data["id"], resident=require_resident(client))
 
 
-@handle_event("call:signal", serializer=SignalSerializer, feature="plan_call_app")
+@handle_event("call:signal", serializer=SignalSerializer, plan_flag="plan_call_app")
 def handle_call_signal(client: Client, data: dict[str, Any]) -> None:
     call_id = data.pop("id")
     if client.staff_session:

@@ -10,12 +10,13 @@ from garita.accounts.models import Staff, StaffSession
 from garita.complexes.models import Complex, Resident
 from garita.core.errors import NotAuthenticatedError
 from garita.core.events import get_complex_room, get_resident_room, get_session_room
+from garita.portal.selectors import find_active_resident
 from garita.realtime.handshake import Handshake
 
 
 @dataclass(frozen=True)
 class Client:
-    """Who is behind the socket `sid`. `staff_session` is None for a resident."""
+    """The authenticated owner of the socket `sid`. `staff_session` is None for a resident."""
 
     sid: str
     person: Staff | Resident
@@ -55,9 +56,7 @@ def authenticate_staff(sid: str, token: str) -> Client:
 def authenticate_resident(sid: str, session_key: str) -> Client:
     request = HttpRequest()
     request.session = SessionStore(session_key)
-    user = get_user(request)
-    residents = Resident.objects.select_related("unit__complex").filter(active=True)
-    resident = residents.filter(user=user.pk).first() if user.is_authenticated else None
+    resident = find_active_resident(get_user(request))
     if resident is None:
         raise NotAuthenticatedError
     rooms = [get_resident_room(resident.id), get_browser_room(session_key)]

@@ -23,22 +23,22 @@ HandlerFunction = Callable[[Client, dict[str, Any]], dict[str, Any] | None]
 class Handler:
     function: HandlerFunction
     serializer: type[Serializer[Any]]
-    feature: str | None
+    plan_flag: str
 
 
 handlers_by_event: dict[str, Handler] = {}
 
 
 def handle_event(
-    event: str, *, serializer: type[Serializer[Any]], feature: str | None = None
+    event: str, *, serializer: type[Serializer[Any]], plan_flag: str
 ) -> Callable[[HandlerFunction], HandlerFunction]:
-    """Register the decorated function for `event`. `feature` names the Complex plan field that the event needs.
+    """Register the decorated function for `event`. `plan_flag` names the Complex plan field that the event needs.
 
     The function receives the Client and the payload that `serializer` validated. What it returns is added to the ack.
     """
 
     def register_function(function: HandlerFunction) -> HandlerFunction:
-        handlers_by_event[event] = Handler(function, serializer, feature)
+        handlers_by_event[event] = Handler(function, serializer, plan_flag)
         return function
 
     return register_function
@@ -63,8 +63,7 @@ def run_handler(client: Client, event: str, payload: object) -> dict[str, Any]:
     if handler is None or not isinstance(payload, dict):
         raise MalformedRequestError
     client.complex.require_active()
-    if handler.feature:
-        client.complex.require_feature(handler.feature)
+    client.complex.require_feature(handler.plan_flag)
     # Nested keys keep their case, because a WebRTC signal is relayed as it arrived.
     serializer = handler.serializer(data={camel_to_underscore(key): value for key, value in payload.items()})
     serializer.is_valid(raise_exception=True)

@@ -5,8 +5,8 @@ from django.utils.translation import gettext as _
 from django.views.decorators.http import require_POST
 
 from garita.core.errors import ThrottledError
-from garita.portal.decorators import find_signed_in_resident
 from garita.portal.forms.account import SignInForm
+from garita.portal.selectors import find_active_resident
 from garita.portal.services.sign_in import LinkType, send_sign_in_links, sign_in_with_token
 from garita.portal.services.throttling import throttle_sign_in_request
 
@@ -31,7 +31,7 @@ def confirm_link(request: HttpRequest, link_type: LinkType) -> HttpResponse:
         return render(request, "portal/sign_in_confirm.html")
     is_accepted = sign_in_with_token(request=request, token=request.POST.get("token", ""), link_type=link_type)
     # Residents keep the mail as a bookmark, so a spent link still leads a signed-in browser to the portal.
-    if is_accepted or find_signed_in_resident(request):
+    if is_accepted or find_active_resident(request.user):
         return redirect("portal:home")
     error = _("That link was already used or has expired. Ask for a new one.")
     return render(request, "portal/sign_in.html", {"form": SignInForm(), "error": error}, status=403)
