@@ -14,7 +14,8 @@ from garita.core.tokens import TOKEN_LENGTH, generate_token
 
 class Unit(UuidModel):
     complex = models.ForeignKey(Complex, models.PROTECT, related_name="units", verbose_name=_("complex"))
-    label = models.CharField(_("label"), max_length=MAX_NAME_LENGTH)
+    # The collation compares digits as numbers, so "Casa 2" precedes "Casa 10".
+    label = models.CharField(_("label"), max_length=MAX_NAME_LENGTH, db_collation="natural_order")
 
     class Meta:
         verbose_name = _("unit")

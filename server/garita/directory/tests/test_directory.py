@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from garita.complexes.models import Complex, Gate
-from tests.factories import ResidentFactory, UserFactory
+from tests.factories import ResidentFactory, UnitFactory, UserFactory
 
 
 @pytest.fixture
@@ -27,6 +27,15 @@ def test_directory_lists_only_current_residents(guard_client, unit, resident):
 
     assert [entry["name"] for entry in directory["residents"]] == ["Ana Ruiz"]
     assert directory["units"] == [{"id": str(unit.id), "label": "A-101", "residentIds": [str(resident.id)]}]
+
+
+def test_units_are_ordered_by_number(guard_client, complex):
+    for label in ("Casa 10", "Casa 2", "Casa 1"):
+        UnitFactory(complex=complex, label=label)
+
+    units = guard_client.get("/directory").json()["units"]
+
+    assert [unit["label"] for unit in units] == ["Casa 1", "Casa 2", "Casa 10"]
 
 
 def test_directory_holds_no_contact_detail_or_token(guard_client, reachable_resident):
