@@ -31,8 +31,9 @@ async function ringPortal(page, context) {
 test('a plan with WhatsApp only shows that button, and no number anywhere', async ({ page, context }) => {
   await stubWhatsApp(context);
   const responseBodies = [];
-  page.on('requestfinished', (request) => {
-    if (request.resourceType() === 'xhr') responseBodies.push(request.response().then((response) => response.text()));
+  page.on('requestfinished', async (request) => {
+    const response = await request.response();
+    if (request.resourceType() === 'xhr' && response.status() !== 304) responseBodies.push(response.text());
   });
   await openCallScreen(page, { email: demo.emails.basic, unitLabel: '101' });
   await expect(page.getByRole('button', { name: /^(App|WhatsApp|Phone)$/ })).toHaveText([/WhatsApp/]);
@@ -43,6 +44,7 @@ test('a plan with WhatsApp only shows that button, and no number anywhere', asyn
 
   await expect(getButton(page, 'Done')).toBeVisible();
   expect((await whatsAppRequest).url()).toBe('https://wa.me/renata.silva');
+  await page.removeAllListeners('requestfinished', { behavior: 'wait' });
   const receivedText = [await page.content(), ...(await Promise.all(responseBodies))].join();
   expect(receivedText).toContain('whatsappUrl');
   expect(receivedText).not.toMatch(DEMO_NUMBER_PATTERN);

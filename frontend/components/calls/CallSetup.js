@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Banner from '@/components/ui/Banner';
+import Note from '@/components/ui/Note';
 import Screen from '@/components/ui/Screen';
 import UnitPickerField from '@/components/ui/UnitPickerField';
 import { useDirectory } from '@/hooks/directory/useDirectory';
@@ -26,16 +26,14 @@ export default function CallSetup({ selection, onSelect }) {
   const unit = units.find(({ id }) => id === selection.unitId);
   const unitResidents = residents.filter(({ unitId }) => unitId === selection.unitId);
   const resident = findSelectedResident(unitResidents, selection.residentId);
+  const offlineNote = !isOnline && <Note icon="cloud-offline">{t('common:connectionNeeded')}</Note>;
 
   return (
     <Screen
       task="calls"
       title={t('title')}
-      footer={resident && <ChannelButtons resident={resident} unitLabel={unit.label} />}
+      footer={resident ? <ChannelButtons resident={resident} unitLabel={unit.label} /> : offlineNote}
     >
-      {!isOnline && (
-        <Banner tone="warning" icon="cloud-offline" title={t('common:connectionNeeded')} message={t('offline')} />
-      )}
       <UnitPickerField value={selection.unitId} onChange={(unitId, residentId) => onSelect({ unitId, residentId })} />
       {unit ? (
         <UnitResidents unit={unit} residents={unitResidents} selectedId={resident?.id} onSelect={onSelect} />

@@ -13,6 +13,20 @@ import { useIsOnline } from '@/hooks/sync/useIsOnline';
 import { useFeatures } from '@/hooks/ui/useFeatures';
 import { CHANNEL_ICONS } from '@/utils/callDisplay';
 
+function AvailabilityNote({ isOnline, unavailableChannels }) {
+  const { t } = useTranslation('calls');
+
+  if (!isOnline) return <Note icon="cloud-offline">{t('common:connectionNeeded')}</Note>;
+  if (unavailableChannels.length === 0) return <Note icon="lock-closed">{t('privacy')}</Note>;
+  return (
+    <Column gap="xs">
+      {unavailableChannels.map((channel) => (
+        <Note key={channel}>{t(`unavailable.${channel}`)}</Note>
+      ))}
+    </Column>
+  );
+}
+
 /** One button for each channel of the plan. A channel that cannot reach `resident` is disabled, with its reason. */
 export default function ChannelButtons({ resident, unitLabel }) {
   const { t } = useTranslation('calls');
@@ -21,7 +35,9 @@ export default function ChannelButtons({ resident, unitLabel }) {
   const isOnline = useIsOnline();
   const startCall = useStartCall();
   const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
-  const unavailableChannels = callChannels.filter((channel) => !resident.availableChannels.includes(channel));
+  const unavailableChannels = callChannels.filter(
+    (channel) => !isOnline || !resident.availableChannels.includes(channel),
+  );
 
   async function handleCall(channel) {
     if (channel === 'app' && !(await webrtc.requestMicrophonePermission())) {
@@ -41,12 +57,7 @@ export default function ChannelButtons({ resident, unitLabel }) {
   }
   return (
     <>
-      <Column gap="xs">
-        {unavailableChannels.map((channel) => (
-          <Note key={channel}>{t(`unavailable.${channel}`)}</Note>
-        ))}
-        {unavailableChannels.length === 0 && <Note icon="lock-closed">{t('privacy')}</Note>}
-      </Column>
+      <AvailabilityNote isOnline={isOnline} unavailableChannels={unavailableChannels} />
       <Row equal gap="sm">
         {callChannels.map((channel) => (
           <Button
@@ -55,7 +66,7 @@ export default function ChannelButtons({ resident, unitLabel }) {
             variant={unavailableChannels.includes(channel) ? 'outline' : 'filled'}
             icon={CHANNEL_ICONS[channel]}
             label={t(`channels.${channel}`)}
-            disabled={!isOnline || unavailableChannels.includes(channel)}
+            disabled={unavailableChannels.includes(channel)}
             onPress={() => handleCall(channel)}
           />
         ))}
