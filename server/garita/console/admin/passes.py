@@ -15,6 +15,7 @@ from unfold.decorators import display
 from garita.console.admin.columns import build_time_column, render_pill
 from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.admin.records import RecordAdmin
+from garita.console.forms.validators import validate_year
 from garita.console.forms.widgets import DateTimeInput
 from garita.console.scope import ConsoleRequest
 from garita.passes.models import Pass, PassQuerySet
@@ -43,7 +44,13 @@ class PassAdmin(RecordAdmin):
     fields = ["guest_name", "unit", "host", "get_valid_from", "get_valid_to", "get_uses"]
     readonly_fields = ["get_valid_from", "get_valid_to", "get_uses"]
     autocomplete_fields = ["unit"]
-    formfield_overrides = {models.DateTimeField: {"form_class": forms.DateTimeField, "widget": DateTimeInput}}
+    formfield_overrides = {
+        models.DateTimeField: {
+            "form_class": forms.DateTimeField,
+            "widget": DateTimeInput,
+            "validators": [validate_year],
+        }
+    }
     change_form_template = "console/details/pass.html"
     list_display = ["guest_name", "unit", "get_valid_from", "get_valid_to", "get_uses", "render_state"]
     list_select_related = ["unit"]

@@ -32,6 +32,15 @@ def test_pass_cannot_end_before_it_starts(console_client, pass_data):
     assert list(get_form_errors(response)) == ["valid_to"]
 
 
+@pytest.mark.parametrize(
+    ("field_name", "value"), [("valid_from", "0027-07-10T18:00"), ("valid_to", "9999-12-31T23:59")]
+)
+def test_year_out_of_range_is_refused(console_client, pass_data, field_name, value):
+    response = console_client.post(build_url(Pass, "add"), pass_data | {field_name: value})
+
+    assert list(get_form_errors(response)) == [field_name]
+
+
 def test_pass_needs_access_control_in_the_plan(console_client, complex, pass_data):
     complex.plan_access = False
     complex.save()

@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from django.core.exceptions import ValidationError
+from django.utils.translation import gettext as _
+
+MIN_YEAR = 2000
+MAX_YEAR = 2999
+
+
+def validate_year(value: datetime) -> None:
+    """With a negative UTC offset, the end of 9999 is in the year 10000, which Python cannot load from PostgreSQL."""
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValidationError(_("Enter a year from %(min)d to %(max)d."), params={"min": MIN_YEAR, "max": MAX_YEAR})
