@@ -5,6 +5,7 @@ from unfold.widgets import UnfoldAdminTextInputWidget
 
 from garita.console.forms.base import ConsoleForm
 from garita.console.forms.fields import EmailField, WhatsappUsernameField, parse_phone
+from garita.console.forms.validators import validate_resident_name
 from garita.console.matching import build_unit_key
 
 DUPLICATE_MESSAGE = _("%(name)s already exists.")
@@ -46,6 +47,11 @@ class ResidentForm(ConsoleForm):
             "email": _("For signing in to the resident portal, and for notices."),
             "whatsapp_username": _("The username from WhatsApp's settings, not the phone number."),
         }
+
+    def clean_name(self) -> str:
+        name: str = self.cleaned_data["name"]
+        validate_resident_name(name)
+        return name
 
     def clean_phone(self) -> str:
         return parse_phone(self.cleaned_data["phone"], self.request.complex.country)

@@ -1,14 +1,20 @@
+import re
+
 from django import forms
 from django.core.validators import RegexValidator
 from django.utils.translation import gettext_lazy as _
 
 from garita.console.forms.fields import EmailField, WhatsappUsernameField, parse_phone
+from garita.console.forms.validators import validate_resident_name
 from garita.console.matching import build_unit_key
 from garita.core.limits import MAX_NAME_LENGTH
 
 CONTACT_FIELDS = ("email", "phone", "whatsapp_username")
 # Building, hyphen and unit together must fit in a unit's label.
 MAX_LABEL_PART_LENGTH = (MAX_NAME_LENGTH - 1) // 2
+
+# The 1 of unit 1A is its floor, also in building 1.
+FLOOR_AND_DOOR_PATTERN = re.compile(r"\d+\W*[A-Za-z]")
 
 MESSAGE_BY_REFUSED_PATTERN = {
     r"^(\d{4}-\d\d-\d\d )?\d\d:\d\d:\d\d$|^\d\d?/\d\d?/\d{4}$": _(
@@ -29,7 +35,9 @@ validate_has_letter = RegexValidator(r"[^\W\d_]", _("A name needs at least one l
 class RosterRowForm(forms.Form):
     building = forms.CharField(max_length=MAX_LABEL_PART_LENGTH, validators=CELL_VALIDATORS)
     unit = forms.CharField(max_length=MAX_LABEL_PART_LENGTH, validators=CELL_VALIDATORS)
-    name = forms.CharField(max_length=MAX_NAME_LENGTH, validators=[*CELL_VALIDATORS, validate_has_letter])
+    name = forms.CharField(
+        max_length=MAX_NAME_LENGTH, validators=[*CELL_VALIDATORS, validate_has_letter, validate_resident_name]
+    )
     email = EmailField(required=False)
     mobile = forms.CharField(required=False)
     phone = forms.CharField(required=False)
@@ -53,5 +61,7 @@ class RosterRowForm(forms.Form):
         building: str = self.cleaned_data["building"]
         unit: str = self.cleaned_data["unit"]
         building_key, unit_key = build_unit_key(building), build_unit_key(unit)
-        includes_building = unit_key != building_key and unit_key[: len(building_key)] == building_key
-        return unit if includes_building else f"{building}-{unit}"
+        starts_with_building = unit_key != building_key and unit_key[: len(building_key)] == building_key
+        if not building or (starts_with_building and not FLOOR_AND_DOOR_PATTERN.fullmatch(unit)):
+            return unit
+        return f"{building}-{unit}"

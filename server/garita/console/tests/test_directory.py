@@ -50,6 +50,12 @@ def test_phone_is_read_in_the_country_of_the_complex(console_client, unit):
     assert unit.residents.get().phone == "+522221234567"
 
 
+def test_name_that_holds_a_phone_number_is_refused(console_client, resident):
+    response = submit_form(console_client, resident, {"name": "Ana Ruiz 222 123 4567"})
+
+    assert list(get_form_errors(response)) == ["name"]
+
+
 def test_changed_email_ends_portal_sessions(console_client, unit, published_events, run_on_commit):
     resident = ResidentFactory(unit=unit, user=UserFactory())
 
@@ -77,6 +83,15 @@ def test_invite_all_skips_those_already_invited(console_client, unit, resident, 
     console_client.post(build_url(Resident, "invite_all"), DIALOG_DATA)
 
     assert [mail.to for mail in deliver_mails()] == [[resident.email]]
+
+
+def test_invite_all_includes_a_resident_whose_email_was_corrected(console_client, resident, deliver_mails):
+    submit_dialog(console_client, resident, "send_invitation")
+    submit_form(console_client, resident, {"name": resident.name, "email": "new@example.com"})
+
+    console_client.post(build_url(Resident, "invite_all"), DIALOG_DATA)
+
+    assert deliver_mails()[-1].to == ["new@example.com"]
 
 
 def test_cards_hold_the_qr_of_current_residents(console_client, unit, resident):

@@ -84,6 +84,12 @@ def test_mobile_number_is_preferred_to_the_landline():
     assert phones == ["+522227654321", "+522221234567"]
 
 
+def test_floor_number_is_not_read_as_the_building():
+    entries = read_entries(b"Torre,Depto,Nombre\n1,1A,Ana\n1,2A,Luis\n2,2-A,Eva\n2,2-101,Omar")
+
+    assert [unit for unit, _name, _contacts in entries] == ["1-1A", "1-2A", "2-2-A", "2-101"]
+
+
 def test_units_with_the_same_digits_stay_distinct():
     assert len(read_entries(b"Unit,Name\n1-101,Ana\n11-01,Ana")) == 2
 
@@ -101,6 +107,8 @@ def test_units_with_the_same_digits_stay_distinct():
         ('Unit,Name,Note\n1,Ana,"open\n2,Luis,', "Row 2: A quotation mark is not closed"),
         ("Unit,Name\n1,Ana\nUnit,Name\n1,Luis", "Row 3: The headings appear again"),
         ("Unit,Name\n1,Ana\nTotal,1", "Row 3: Name “1”. A name needs at least one letter"),
+        ("Unit,Name\n1,Ana Ruiz (222) 123-4567", "Row 2: Name .* Guards see this name"),
+        ("Unit,Name\n1,ana@example.com", "Row 2: Name .* Guards see this name"),
         ("Unit,Name\n1,#REF!", "formula"),
         ("Unit;Name\n1.101;Ana", "formatted number"),
         ("Unit,Name\n101.0,Ana", "formatted number"),
