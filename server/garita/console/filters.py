@@ -101,4 +101,5 @@ class ToDateFilter(DateBoundFilter):
     title = _("Last day")
     parameter_name = "to"
     lookup = "lte"
-    time_of_day = time.max
+    # fold=1 takes the second 23:59 where clocks go back at midnight.
+    time_of_day = time.max.replace(fold=1)

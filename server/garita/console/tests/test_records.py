@@ -33,6 +33,14 @@ def test_empty_list_says_why(console_client, params, expected_text):
     assert expected_text in console_client.get(build_url(Visit, "changelist"), params).text
 
 
+def test_last_day_includes_the_hour_that_daylight_saving_repeats(console_client, complex, guard):
+    complex.time_zone = "America/Santiago"
+    complex.save()
+    visit = VisitFactory(entry_staff=guard, entry_at=datetime.fromisoformat("2025-04-05T23:30-04:00"))
+
+    assert get_listed_rows(console_client, Visit, to="2025-04-05") == [visit]
+
+
 def test_visit_list_is_not_counted(console_client, guard):
     VisitFactory(entry_staff=guard)
 
