@@ -19,8 +19,10 @@ from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.forms.complexes import ComplexForm, NewComplexForm, PauseForm
 from garita.console.scope import ConsoleRequest, select_complex
 from garita.console.services import invite_staff
+from garita.core.events import publish_data_changed
 
 PROFILE_FIELDS = ["name", "time_zone", "country", "language"]
+PBX_FIELDS = ["pbx_url", "pbx_username", "pbx_password", "pbx_trunk", "pbx_caller_id"]
 PLAN_FIELDSET = (_("Plan"), {"fields": Complex.PLAN_FIELDS})
 PROCEDURE_FIELDSETS = [
     (
@@ -42,7 +44,7 @@ OPERATOR_FIELDSETS = [
     (None, {"fields": PROFILE_FIELDS}),
     PLAN_FIELDSET,
     *PROCEDURE_FIELDSETS,
-    (_("Phone system"), {"fields": ["pbx_url", "pbx_username", "pbx_password", "pbx_trunk", "pbx_caller_id"]}),
+    (_("Phone system"), {"fields": PBX_FIELDS}),
 ]
 
 
@@ -102,6 +104,9 @@ class ComplexAdmin(ConsoleAdmin):
             first_admin = Staff(complex=obj, gate=gate, name=form.cleaned_data["admin_name"], role=Staff.Role.ADMIN)
             invite_staff(staff=first_admin, email=form.cleaned_data["admin_email"])
             select_complex(request, obj)
+        elif set(PBX_FIELDS) & set(form.changed_data):
+            # The directory lists each resident's available channels.
+            publish_data_changed(obj.id, "directory")
 
     @display(description=_("Status"))
     def render_status(self, complex: Complex) -> str:

@@ -5,6 +5,7 @@ from typing import Any
 from django.contrib import messages
 from django.contrib.admin.options import IncorrectLookupParameters
 from django.contrib.admin.utils import get_fields_from_path
+from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
 from django.http import HttpResponseBase
 from django.shortcuts import redirect
@@ -50,6 +51,8 @@ class ExportableRecordAdmin(RecordAdmin):
 
     def export_records(self, request: ConsoleRequest, file_format: str) -> HttpResponseBase:
         """Download the records that the list shows for the same query string."""
+        if not self.has_view_permission(request):
+            raise PermissionDenied
         list_url = reverse(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist", query=request.GET)
         try:
             records = self.get_changelist_instance(request).queryset

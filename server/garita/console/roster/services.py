@@ -11,6 +11,7 @@ from garita.console.roster.errors import RowError
 from garita.console.roster.forms import CONTACT_FIELDS
 from garita.console.roster.parser import RosterEntry
 from garita.core.events import publish_data_changed
+from garita.core.models import refresh_search_text
 from garita.portal.services.sign_in import end_portal_sessions
 
 BATCH_SIZE = 500
@@ -115,5 +116,8 @@ def import_roster(*, complex: Complex, entries: list[RosterEntry]) -> RosterPlan
             residents, BATCH_SIZE, update_conflicts=True, unique_fields=["id"], update_fields=CONTACT_FIELDS
         )
         end_portal_sessions(residents=[row.resident for row in plan.rows if row.previous_contacts.get("email")])
+        # bulk_create sends no post_save signal.
+        unit_ids = {resident.unit_id for resident in plan.get_residents(Outcome.NEW)}
+        refresh_search_text(complex.chat_threads.filter(unit__in=unit_ids).select_related("unit"))
         publish_data_changed(complex.id, "directory")
     return plan

@@ -1,3 +1,4 @@
+import pytest
 from django.core.management import call_command
 from django.urls import reverse
 
@@ -17,6 +18,11 @@ def test_first_operator_starts_at_the_empty_list_of_complexes(db):
     response = create_console_client(User.objects.get()).get(reverse("admin:index"), follow=True)
 
     assert "No complexes yet" in response.text
+
+
+@pytest.mark.parametrize("path", ["/admin/visits/visit/export/csv/", "/admin/complexes/resident/import/preview/"])
+def test_export_and_import_need_a_complex(operator_client, path):
+    assert operator_client.post(path).status_code == 403
 
 
 def test_operator_creates_a_complex_with_its_first_admin(operator_client, deliver_mails):
@@ -54,6 +60,13 @@ def test_pbx_password_is_kept_but_never_shown(operator_client):
 
     assert Complex.objects.values_list("name", "pbx_password").get() == ("Villa Naranjos", "pbx-secret")
     assert "pbx-secret" not in operator_client.get(build_url(complex, "change", complex.id)).text
+
+
+def test_pbx_change_refreshes_the_directory(operator_client, complex, published_events, run_on_commit):
+    with run_on_commit():
+        submit_form(operator_client, complex, SETTINGS_DATA | PROFILE_DATA | {"pbx_trunk": "trunk"})
+
+    assert {"resource": "directory"} in [event.payload for event in published_events]
 
 
 def test_admin_changes_photo_rules_and_app_version(console_client, complex, published_events, run_on_commit):

@@ -4,6 +4,7 @@ import pytest
 from django.urls import reverse
 from openpyxl import load_workbook
 
+from garita.chat.tests.factories import GateMessageFactory
 from garita.complexes.models import Resident, Unit
 from garita.console.roster.upload import MAX_FILE_BYTES
 from garita.console.tests.support import (
@@ -36,6 +37,14 @@ def test_imported_residents_are_searchable(console_client):
     import_roster(console_client, ROSTER)
 
     assert [row.name for row in get_listed_rows(console_client, Resident, q="munoz b202")] == ["Íñigo Muñoz"]
+
+
+def test_imported_resident_is_found_in_the_chat_list(console_client, guard_client, unit):
+    GateMessageFactory(thread__unit=unit)
+
+    import_roster(console_client, ROSTER)
+
+    assert len(guard_client.get("/chat/threads", {"q": "ana ruiz"}).json()["results"]) == 1
 
 
 def test_import_tells_devices_once(console_client, published_events, run_on_commit):

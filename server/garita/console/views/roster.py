@@ -3,7 +3,7 @@
 from typing import Any
 
 from django.contrib import messages
-from django.core.exceptions import ValidationError
+from django.core.exceptions import PermissionDenied, ValidationError
 from django.http import FileResponse, HttpResponse
 from django.shortcuts import redirect, render
 from django.utils.translation import gettext as _
@@ -13,7 +13,7 @@ from garita.complexes.models import Resident
 from garita.console.exports import build_xlsx_response
 from garita.console.roster.services import import_roster, preview_roster
 from garita.console.roster.upload import read_upload
-from garita.console.scope import ConsoleRequest
+from garita.console.scope import ConsoleRequest, has_current_complex
 from garita.console.site import site
 
 
@@ -36,6 +36,8 @@ def confirm_import(request: ConsoleRequest) -> HttpResponse:
 @require_POST
 def preview_import(request: ConsoleRequest) -> HttpResponse:
     """Return the HTML fragment that the import page shows under the file input."""
+    if not has_current_complex(request):
+        raise PermissionDenied
     try:
         upload = read_upload(request.FILES.get("file"), request.complex)
         plan = preview_roster(complex=request.complex, entries=upload.roster.entries)
