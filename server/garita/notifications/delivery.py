@@ -46,7 +46,8 @@ def submit_to_mail_server(mail: OutgoingMail) -> OutgoingMail.Status:
     except SMTPDataError as error:
         reply_code = error.smtp_code
     except ValueError:
-        logger.exception("The sender or recipient address of mail %s cannot be encoded", mail.id)
+        # The exception's message quotes the address.
+        logger.error("The sender or recipient address of mail %s cannot be encoded", mail.id)
         return OutgoingMail.Status.PENDING
     else:
         return OutgoingMail.Status.SENT

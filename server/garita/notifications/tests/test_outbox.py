@@ -149,6 +149,16 @@ def test_refused_mail_does_not_block_later_mails(db, smtp_errors, mailoutbox, er
     assert OutgoingMail.objects.get(recipient=RECIPIENT).status == expected_status
 
 
+def test_unencodable_address_is_not_logged(db, smtp_errors, caplog):
+    smtp_errors.append(ValueError(f'Invalid address "{RECIPIENT}"'))
+    queue_mail(recipient=RECIPIENT, content=build_content())
+
+    send_pending_mails()
+
+    assert "cannot be encoded" in caplog.text
+    assert RECIPIENT not in caplog.text
+
+
 def test_expired_mail_is_not_sent(db, time_machine, mailoutbox):
     queue_mail(recipient=RECIPIENT, content=build_content(), lifetime=timedelta(minutes=15))
     time_machine.move_to(timezone.now() + timedelta(minutes=16))
