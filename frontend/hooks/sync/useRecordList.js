@@ -32,7 +32,8 @@ function buildListQuery(resource, params) {
  */
 export function useRecordList({ resource, params, matchesRecord }) {
   const isOnline = useIsOnline();
-  const q = useDebouncedSearch(params.q ?? '');
+  const searchText = params.q ?? '';
+  const q = useDebouncedSearch(searchText);
   const query = useInfiniteQuery(buildListQuery(resource, { ...params, q }));
   const cachedRecords = useCacheStore((state) => state[resource]);
 
@@ -41,7 +42,7 @@ export function useRecordList({ resource, params, matchesRecord }) {
     ? cachedRecords.filter((record) => query.data && record.confirmedAt >= query.dataUpdatedAt)
     : cachedRecords;
   // Until the server answers the current `params`, the previous rows stay and are filtered on the device.
-  const isCurrent = query.data !== undefined && !query.isPlaceholderData && q === params.q;
+  const isCurrent = query.data !== undefined && !query.isPlaceholderData && q === searchText.trim();
   const listedRecords = new Set(isCurrent ? serverRecords : []);
   const { getCreationTime } = RESOURCES[resource];
   const records = useRecordsWithQueue(resource, mergeById(serverRecords, localRecords))

@@ -65,6 +65,16 @@ describe('useRecordList', () => {
     expect(result.current).toEqual([storedVisit]);
   });
 
+  test.each([undefined, 'nobody '])('stops loading when the server lists nothing for the search %p', async (q) => {
+    mockApi.onGet('/visits').reply(200, buildPage([]));
+
+    const { result } = await renderDataHook(() =>
+      useRecordList({ resource: 'visits', params: { q }, matchesRecord: isOpen }),
+    );
+
+    expect(result.current.isPending).toBe(false);
+  });
+
   test('lists a queued entry first, marked as pending', async () => {
     const { result } = await renderDataHook(useOpenVisits);
     act(() => setIsOnline(false));
