@@ -19,7 +19,7 @@ import Viewfinder from './Viewfinder';
  * Reads a code from the camera, a physical reader or the keypad, and calls `onScan` once with it.
  * `mode` 'token' reads QR codes and parses the token; 'barcode' reads parcel labels verbatim.
  */
-export default function Scanner({ onScan, mode = 'token', hint, busy, inModal }) {
+export default function Scanner({ onScan, onTypeCode, mode = 'token', hint, busy, inModal }) {
   const { t } = useTranslation('scanner');
   const isActive = useIsScannerActive(inModal);
   const cameraAccess = useCameraAccess();
@@ -40,7 +40,9 @@ export default function Scanner({ onScan, mode = 'token', hint, busy, inModal })
   }
 
   function handleTypeCode() {
-    setIsManualEntryOpen(true);
+    // iOS freezes when two nested modals close together, so a scanner in a modal leaves typing to its caller.
+    if (onTypeCode) onTypeCode();
+    else setIsManualEntryOpen(true);
   }
 
   return (
