@@ -3,7 +3,7 @@ from datetime import timedelta
 from garita.accounts.models import User
 from garita.complexes.models import Resident
 from garita.passes.services import create_pass
-from garita.portal.services.sign_in import INVITATION_LINK, create_link, get_or_create_user
+from garita.portal.services.sign_in import INVITATION_LINK, create_link, get_or_create_users
 from garita_dev.demo import TOKENS
 from garita_dev.seed.complexes import Demo
 
@@ -14,7 +14,7 @@ HOSTED_PASSES = [("Rocío Campos", 12, (-3, 27)), ("Esteban Ruiz", 2, (-6, -5))]
 
 
 def seed_portal(demo: Demo) -> None:
-    users = [get_or_create_user(demo.residents[name]) for name in demo.residents.keys() - NAMES_WITHOUT_PORTAL]
+    users = get_or_create_users([demo.residents[name] for name in demo.residents.keys() - NAMES_WITHOUT_PORTAL])
     User.objects.filter(id__in=[user.id for user in users]).update(last_login=demo.now)
 
     host = demo.residents["Ana Ruiz"]

@@ -4,7 +4,6 @@ from django.contrib import messages
 from django.db import transaction
 from django.db.models import Q, QuerySet
 from django.http import HttpResponse
-from django.shortcuts import render
 from django.urls import URLPattern, path
 from django.utils.translation import gettext_lazy as _
 from django.utils.translation import ngettext
@@ -19,8 +18,9 @@ from garita.console.filters import ConditionFilter, Options
 from garita.console.forms.directory import ResidentForm
 from garita.console.scope import ConsoleRequest
 from garita.console.site import site
+from garita.console.views.qr_cards import render_cards
 from garita.console.views.roster import confirm_import, download_template, preview_import
-from garita.portal.services.sign_in import end_portal_sessions, invite_resident
+from garita.portal.services.sign_in import end_portal_sessions, get_or_create_users, invite_resident
 
 STATUS_OPTIONS: Options = {
     "not_invited": (_("Not invited"), Q(active=True, user=None)),
@@ -157,6 +157,8 @@ def invite_residents(residents: QuerySet[Resident]) -> tuple[str, int]:
     """Invite those of `residents` who can be invited, and return the text and the level of a message about it."""
     skipped_count = residents.filter(Q(active=False) | Q(email="")).count()
     recipients = list(residents.filter(active=True).exclude(email="").select_related("unit__complex", "user"))
+    # Creating the users in bulk leaves one query for each invitation.
+    get_or_create_users(recipients)
     for resident in recipients:
         invite_resident(resident=resident)
     message = ngettext("%d invitation was sent.", "%d invitations were sent.", len(recipients)) % len(recipients)
@@ -166,7 +168,3 @@ def invite_residents(residents: QuerySet[Resident]) -> tuple[str, int]:
         "%d resident has no email or has moved out.", "%d residents have no email or have moved out.", skipped_count
     )
     return f"{message} {reason % skipped_count}", messages.WARNING
-
-
-def render_cards(request: ConsoleRequest, residents: QuerySet[Resident]) -> HttpResponse:
-    return render(request, "console/qr_cards.html", {"residents": residents.filter(active=True).select_related("unit")})

@@ -10,8 +10,10 @@ from garita.console.tests.support import (
     submit_dialog,
     submit_form,
 )
+from garita.console.views import qr_cards
 from garita.portal.templatetags.portal import qr_code
 from tests.factories import ResidentFactory, UserFactory
+from tests.support import capture_queries
 
 
 def scan_token(client, token):
@@ -94,6 +96,15 @@ def test_invite_all_includes_a_resident_whose_email_was_corrected(console_client
     assert deliver_mails()[-1].to == ["new@example.com"]
 
 
+def test_invite_all_makes_one_query_for_each_resident(console_client, unit):
+    ResidentFactory.create_batch(20, unit=unit)
+
+    with capture_queries() as queries:
+        console_client.post(build_url(Resident, "invite_all"), DIALOG_DATA)
+
+    assert len(queries) <= 20 + 10
+
+
 def test_cards_hold_the_qr_of_current_residents(console_client, unit, resident):
     ResidentFactory(unit=unit, name="Former Tenant", active=False)
 
@@ -101,6 +112,17 @@ def test_cards_hold_the_qr_of_current_residents(console_client, unit, resident):
 
     assert qr_code(resident.qr_token, resident.name) in response.text
     assert "Former Tenant" not in response.text
+
+
+def test_large_selection_is_printed_in_parts(console_client, unit, monkeypatch):
+    monkeypatch.setattr(qr_cards, "CARDS_PER_PAGE", 2)
+    residents = [ResidentFactory(unit=unit, name=name) for name in ["Ana", "Eva", "Luis"]]
+
+    response = run_list_action(console_client, "print_selected", residents, page=2)
+
+    assert list(response.context["residents"]) == residents[2:]
+    assert "Part 1" in response.text
+    assert all(f'name="_selected_action" value="{resident.id}"' in response.text for resident in residents)
 
 
 def test_replaced_qr_no_longer_scans(console_client, guard_client, resident):

@@ -7,6 +7,7 @@ from django.conf import settings
 from django.contrib import auth
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
+from django.db.models import F
 from django.http import HttpRequest
 from django.utils import timezone, translation
 
@@ -32,19 +33,28 @@ SIGN_IN_LINK = LinkType("portal:sign-in-confirm", settings.SESAME_MAX_AGE)
 INVITATION_LINK = LinkType("portal:invitation", settings.PORTAL_INVITATION_LIFETIME)
 
 
-def get_or_create_user(resident: Resident) -> User:
-    if resident.user is None:
-        # User.email is unique, but residents can share a mailbox with each other or with a staff account.
-        resident.user, _ = User.objects.get_or_create(
-            email=f"{resident.id}@resident.invalid", defaults={"password": make_password(None)}
-        )
-        Resident.objects.filter(id=resident.id).update(user=resident.user)
-    return resident.user
+def get_or_create_users(residents: Collection[Resident]) -> list[User]:
+    """Return the user of each of `residents`. The missing ones are created in bulk, under their resident's id."""
+    missing_ids = [resident.id for resident in residents if resident.user is None]
+    # User.email is unique, but residents can share a mailbox with each other or with a staff account.
+    new_users = [
+        User(id=user_id, email=f"{user_id}@resident.invalid", password=make_password(None)) for user_id in missing_ids
+    ]
+    User.objects.bulk_create(new_users, ignore_conflicts=True)
+    Resident.objects.filter(id__in=missing_ids).update(user=F("id"))
+    # A concurrent request may have stored another password hash, from which tokens are derived.
+    stored_users = User.objects.in_bulk(missing_ids)
+    users = []
+    for resident in residents:
+        resident.user = resident.user or stored_users[resident.id]
+        users.append(resident.user)
+    return users
 
 
 def create_link(*, resident: Resident, link_type: LinkType) -> str:
     """Return a single-use URL that signs `resident` in. The token is its fragment, which no access log sees."""
-    token = sesame.utils.get_token(get_or_create_user(resident), scope=link_type.route_name)
+    [user] = get_or_create_users([resident])
+    token = sesame.utils.get_token(user, scope=link_type.route_name)
     return f"{build_absolute_url(link_type.route_name)}#{token}"
 
 

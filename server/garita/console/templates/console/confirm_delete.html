@@ -13,12 +13,7 @@
       <h2 class="console-heading">{% translate "Delete for good?" %}</h2>
       <p class="row-title">{% firstof object queryset|join:", "|truncatewords:40 %}</p>
       <p>{% translate "This cannot be undone." %}</p>
-      {# Repeats the selection as it was sent, because one field for each of thousands of rows would be refused. #}
-      {% for name, values in request.POST.lists %}
-        {% if name != "index" and name != "csrfmiddlewaretoken" %}
-          {% for value in values %}<input type="hidden" name="{{ name }}" value="{{ value }}" />{% endfor %}
-        {% endif %}
-      {% endfor %}
+      {% include "console/_selection.html" %}
     {% endif %}
     <div class="console-actions">
       <a class="console-button" href="{% url opts|admin_urlname:'changelist' %}">{% translate "Back to the list" %}</a>

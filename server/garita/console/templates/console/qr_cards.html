@@ -23,6 +23,17 @@
         <a class="console-button" href="{% url 'admin:complexes_resident_changelist' %}">{% translate "Back to the list" %}</a>
         {% if residents %}<button class="console-button filled" onclick="window.print()">{% translate "Print" %}</button>{% endif %}
       </div>
+      {% if residents.has_other_pages %}
+        <form class="console-actions" method="post">
+          {% csrf_token %}
+          {% include "console/_selection.html" %}
+          {% for number in residents.paginator.page_range %}
+            <button {% if number == residents.number %}class="console-button filled" aria-current="page"{% else %}class="console-button"{% endif %} name="page" value="{{ number }}">
+              {% blocktranslate %}Part {{ number }}{% endblocktranslate %}
+            </button>
+          {% endfor %}
+        </form>
+      {% endif %}
     </header>
     <main>
       {% static "portal/icon.svg" as icon_url %}
