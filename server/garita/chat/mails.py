@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 
-from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext as _
 
 from garita.chat.models import Message
 from garita.complexes.models import Resident
+from garita.core.links import build_absolute_url
 from garita.notifications.content import MailContent
 from garita.notifications.services import queue_mail
 
@@ -19,7 +19,7 @@ def queue_unread_mail(*, resident: Resident, messages: Sequence[Message]) -> Non
             heading=_("The gatehouse wrote to %(unit)s") % {"unit": resident.unit.label},
             paragraphs=[format_message(message) for message in messages],
             action_label=_("Read and reply"),
-            action_url=f"{settings.PUBLIC_URL}/portal/chat/",
+            action_url=build_absolute_url("portal:chat"),
         )
         queue_mail(recipient=resident.email, content=content)
 

@@ -8,9 +8,9 @@ from django.utils import translation
 from django.utils.translation import gettext as _
 
 from garita.accounts.models import Staff, StaffSession, User
+from garita.core.links import build_absolute_url
 from garita.notifications.content import MailContent
 from garita.notifications.services import queue_mail
-from garita.portal.links import build_absolute_url
 
 
 def get_password_users() -> QuerySet[User]:

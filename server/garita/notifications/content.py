@@ -1,4 +1,7 @@
 from dataclasses import dataclass, field
+from datetime import datetime, tzinfo
+
+from django.utils.formats import date_format
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -13,3 +16,7 @@ class MailContent:
     action_label: str = ""
     action_url: str = ""
     footnote: str = ""
+
+
+def format_mail_time(value: datetime, time_zone: tzinfo) -> str:
+    return date_format(value.astimezone(time_zone), "j M, H:i")

@@ -1,10 +1,9 @@
-from django.conf import settings
 from django.utils import translation
-from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 from django.utils.translation import ngettext
 
-from garita.notifications.content import MailContent
+from garita.core.links import build_absolute_url
+from garita.notifications.content import MailContent, format_mail_time
 from garita.notifications.services import queue_mail
 from garita.parcels.models import Parcel
 
@@ -25,7 +24,7 @@ def build_arrival_content(parcel: Parcel) -> MailContent:
         (_("Courier"), parcel.courier),
         (_("Tracking number"), parcel.tracking),
         (_("Packages"), str(parcel.count)),
-        (_("Received"), date_format(parcel.received_at.astimezone(parcel.complex.zone_info), "j M, H:i")),
+        (_("Received"), format_mail_time(parcel.received_at, parcel.complex.zone_info)),
     ]
     return MailContent(
         complex_name=parcel.complex.name,
@@ -34,6 +33,6 @@ def build_arrival_content(parcel: Parcel) -> MailContent:
         paragraphs=[_("Hello, %(name)s. Show your resident QR code at the gatehouse to collect it.") % values],
         details=[(label, value) for label, value in details if value],
         action_label=_("Show my QR code"),
-        action_url=f"{settings.PUBLIC_URL}/portal/",
+        action_url=build_absolute_url("portal:home"),
         footnote=_("Anyone who lives in your unit can collect it with their own QR code."),
     )

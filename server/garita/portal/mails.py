@@ -1,14 +1,12 @@
-"""The content of the portal's mails, in the active language and time zone."""
+"""The content of the portal's mails, in the active language."""
 
 from datetime import timedelta
 
-from django.utils import timezone
-from django.utils.formats import date_format
 from django.utils.translation import gettext as _
 
 from garita.complexes.models import Resident
-from garita.notifications.content import MailContent
-from garita.portal.links import build_absolute_url
+from garita.core.links import build_absolute_url
+from garita.notifications.content import MailContent, format_mail_time
 from garita.visits.models import Visit
 
 
@@ -56,7 +54,7 @@ def build_arrival_mail(visit: Visit) -> MailContent:
         paragraphs=[_("%(name)s entered with your guest pass.") % {"name": visit.name}],
         details=[
             (_("Gate"), visit.entry_gate.name),
-            (_("Arrival"), date_format(timezone.localtime(visit.entry_at), "j M, H:i")),
+            (_("Arrival"), format_mail_time(visit.entry_at, visit.complex.zone_info)),
             (_("Unit"), visit.unit.label),
         ],
         action_label=_("View the pass"),

@@ -2,11 +2,11 @@ import hashlib
 import mimetypes
 from pathlib import Path
 
-from django.conf import settings
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from django.urls import reverse
 from django.utils.http import urlsafe_base64_encode
+
+from garita.core.links import build_absolute_url
 
 
 def get_storage_name(digest: str) -> str:
@@ -29,5 +29,5 @@ def store_asset(*, path: Path, extension: str) -> dict[str, str]:
         "hash": urlsafe_base64_encode(sha256.digest()),
         "fileExtension": f".{extension}",
         "contentType": mimetypes.types_map.get(f".{extension}", "application/octet-stream"),
-        "url": settings.PUBLIC_URL + reverse("update-asset", args=[sha256.hexdigest()]),
+        "url": build_absolute_url("update-asset", sha256.hexdigest()),
     }

@@ -14,8 +14,8 @@ from django.utils import timezone, translation
 from garita.accounts.models import User
 from garita.complexes.models import Resident
 from garita.core.events import SESSION_ENDED_EVENT, get_resident_room, publish_data_changed, publish_event
+from garita.core.links import build_absolute_url
 from garita.notifications.services import queue_mail
-from garita.portal.links import build_absolute_url
 from garita.portal.mails import build_invitation_mail, build_sign_in_mail
 
 # Bounds the work of one request when a roster gives an office's address to many residents.
