@@ -29,16 +29,21 @@ class ChatView(StaffApiView):
     plan_flags = ("plan_chat",)
 
 
-class ThreadListView(ListModelMixin, ChatView):
+class ThreadView(ChatView):
     # The schema generator reads the model from `queryset`.
     queryset = ChatThread.objects.none()
     serializer_class = ChatThreadSerializer
+
+    def get_queryset(self) -> QuerySet[ChatThread]:
+        return list_threads(self.staff).select_related("last_message__thread__unit", "last_message__photo")
+
+
+class ThreadListView(ListModelMixin, ThreadView):
     filterset_class = ThreadFilter
     ordering = ("-last_message_at", "-id")
 
     def get_queryset(self) -> QuerySet[ChatThread]:
-        threads = list_threads(self.staff).exclude(last_message_at=None)
-        return threads.select_related("last_message__thread__unit", "last_message__photo")
+        return super().get_queryset().exclude(last_message_at=None)
 
     @extend_schema(operation_id="listChatThreads")
     def get(self, request: Request) -> Response:
@@ -52,12 +57,8 @@ class ThreadListView(ListModelMixin, ChatView):
         return Response(self.get_serializer(thread).data)
 
 
-class ThreadDetailView(RetrieveModelMixin, ChatView):
-    serializer_class = ChatThreadSerializer
+class ThreadDetailView(RetrieveModelMixin, ThreadView):
     lookup_field = "id"
-
-    def get_queryset(self) -> QuerySet[ChatThread]:
-        return list_threads(self.staff).select_related("last_message__thread__unit", "last_message__photo")
 
     @extend_schema(operation_id="getChatThread")
     def get(self, request: Request, **kwargs: Any) -> Response:

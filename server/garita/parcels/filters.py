@@ -4,7 +4,7 @@ from garita.core.filters import SearchTextFilter
 from garita.parcels.models import Parcel
 
 
-class ParcelFilterSet(filters.FilterSet):
+class ParcelFilter(filters.FilterSet):
     q = SearchTextFilter(help_text="Matches the unit, the recipient and the tracking number.")
     status = filters.ChoiceFilter(choices=Parcel.Status.choices)
     unit_id = filters.UUIDFilter()

@@ -11,7 +11,6 @@ from garita.complexes.models import Resident, Unit
 from garita.core.fields import OptionalTextField, TextField, UuidField
 from garita.core.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from garita.core.tokens import TOKEN_LENGTH
-from garita.media.models import Photo
 from garita.parcels.models import MAX_PACKAGE_COUNT, MAX_TRACKING_LENGTH, Parcel, Reassignment
 
 MIN_REASON_LENGTH = 5
@@ -48,10 +47,6 @@ class ParcelDeliverySerializer(serializers.Serializer[Any]):
 
 class ParcelReassignmentSerializer(RecipientSerializer):
     reason = TextField(min_length=MIN_REASON_LENGTH, max_length=MAX_NOTE_LENGTH)
-
-
-class ParcelPhotoSerializer(serializers.Serializer[Any]):
-    key = ComplexRelatedField(source="photo", queryset=Photo.objects.all())
 
 
 class ParcelHistoryEntrySerializer(serializers.Serializer[Reassignment]):

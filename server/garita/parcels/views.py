@@ -10,12 +10,12 @@ from garita.accounts.api import StaffApiView
 from garita.accounts.models import Staff
 from garita.accounts.replay import resolve_authorship
 from garita.core.errors import PermissionDeniedError
-from garita.parcels.filters import ParcelFilterSet
+from garita.media.serializers import PhotoAttachmentSerializer
+from garita.parcels.filters import ParcelFilter
 from garita.parcels.models import Parcel, ParcelQuerySet
 from garita.parcels.serializers import (
     ParcelDeliverySerializer,
     ParcelIntakeSerializer,
-    ParcelPhotoSerializer,
     ParcelReassignmentSerializer,
     ParcelSerializer,
 )
@@ -37,7 +37,7 @@ class ParcelApiView(StaffApiView):
 
 class ParcelListView(ListModelMixin, ParcelApiView):
     accepts_replay = True
-    filterset_class = ParcelFilterSet
+    filterset_class = ParcelFilter
     ordering = ("-received_at", "-id")
 
     @extend_schema(operation_id="listParcels")
@@ -89,8 +89,8 @@ class ParcelPhotoView(ParcelApiView):
     # A replayed parcel is stored whatever the plan, and so is its photo.
     plan_flags = ()
 
-    @extend_schema(operation_id="attachParcelPhoto", request=ParcelPhotoSerializer)
+    @extend_schema(operation_id="attachParcelPhoto", request=PhotoAttachmentSerializer)
     def put(self, request: Request, id: UUID) -> Response:
         """Attach a photo to a parcel that has none. Otherwise the parcel is returned unchanged."""
-        attach_parcel_photo(parcel_id=id, staff=self.staff, **self.validate_body(ParcelPhotoSerializer))
+        attach_parcel_photo(parcel_id=id, staff=self.staff, **self.validate_body(PhotoAttachmentSerializer))
         return self.build_parcel_response(id)

@@ -10,9 +10,8 @@ from django.utils.translation import gettext_lazy as _
 from unfold.widgets import UnfoldAdminEmailInputWidget, UnfoldAdminTextInputWidget
 
 from garita.accounts.models import User
-from garita.complexes.validators import validate_whatsapp_username
+from garita.portal.forms.account import MAX_EMAIL_LENGTH, UsernameField
 
-MAX_EMAIL_LENGTH = 254
 # Any other character marks an extension, a second number or scientific notation, which the parser would misread.
 PHONE_PATTERN = re.compile(r"'?[\d\s+().\u2010-\u2015-]+")
 FORMER_MEXICAN_MOBILE_PATTERN = re.compile(r"\+521(?P<national_number>\d{10})")
@@ -29,12 +28,11 @@ class EmailField(forms.EmailField):
         return User.normalize_username(value or "")
 
 
-class WhatsappUsernameField(forms.CharField):
+class WhatsappUsernameField(UsernameField):
     widget = UnfoldAdminTextInputWidget
-    default_validators = [validate_whatsapp_username]
 
     def to_python(self, value: Any) -> str:
-        username = (super().to_python(value) or "").removeprefix("@").lower()
+        username = super().to_python(value)
         if PHONE_PATTERN.fullmatch(username):
             raise ValidationError(_("This is a phone number, not a WhatsApp username. Numbers go under “Phone”."))
         return username

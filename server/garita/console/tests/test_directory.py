@@ -11,7 +11,7 @@ from garita.console.tests.support import (
     submit_form,
 )
 from garita.console.views import qr_cards
-from garita.portal.templatetags.portal import qr_code
+from garita.portal.templatetags.portal import render_qr_code
 from tests.factories import ResidentFactory, UserFactory
 from tests.support import capture_queries
 
@@ -110,7 +110,7 @@ def test_cards_hold_the_qr_of_current_residents(console_client, unit, resident):
 
     response = console_client.get(build_url(Resident, "print_all"))
 
-    assert qr_code(resident.qr_token, resident.name) in response.text
+    assert render_qr_code(resident.qr_token, resident.name) in response.text
     assert "Former Tenant" not in response.text
 
 

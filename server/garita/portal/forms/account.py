@@ -21,6 +21,8 @@ class SignInForm(forms.Form):
 
 
 class UsernameField(forms.CharField):
+    default_validators = [validate_whatsapp_username]
+
     def to_python(self, value: Any) -> str:
         return str(super().to_python(value)).removeprefix("@").lower()
 
@@ -30,7 +32,6 @@ class SettingsForm(forms.Form):
     whatsapp_username = UsernameField(
         label=_("WhatsApp username"),
         required=False,
-        validators=[validate_whatsapp_username],
         help_text=_("Your username, not your number. The gatehouse uses it to call you on WhatsApp."),
         widget=forms.TextInput({"autocapitalize": "none", "spellcheck": "false", "placeholder": _("Optional")}),
     )

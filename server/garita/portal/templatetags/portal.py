@@ -38,14 +38,14 @@ def get_pass_appearance(guest_pass: Pass) -> PassAppearance:
     return PASS_APPEARANCES[guest_pass.state]
 
 
-@register.simple_tag
-def icon(name: str) -> SafeString:
+@register.simple_tag(name="icon")
+def render_icon(name: str) -> SafeString:
     sprite_url = static("portal/vendor/ionicons/sprite.svg")
     return format_html('<svg class="icon" aria-hidden="true"><use href="{}#{}"/></svg>', sprite_url, name)
 
 
-@register.simple_tag
-def qr_code(token: str, label: str) -> SafeString:
+@register.simple_tag(name="qr_code")
+def render_qr_code(token: str, label: str) -> SafeString:
     """Render `token` as an inline SVG whose accessible name is `label`, which segno escapes."""
     return mark_safe(segno.make_qr(token).svg_inline(omitsize=True, svgclass="qr-code", title=label))
 
