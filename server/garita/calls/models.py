@@ -59,6 +59,9 @@ class CallRecord(UuidModel):
         ]
         constraints = [
             models.CheckConstraint(condition=IS_ENDED ^ Q(outcome=""), name="call_has_outcome_once_ended"),
+            models.UniqueConstraint(
+                fields=["resident"], condition=~IS_ENDED & Q(channel=Channel.APP), name="call_unique_unfinished_app"
+            ),
         ]
 
     def __str__(self) -> str:

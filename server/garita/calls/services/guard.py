@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.utils.translation import gettext as _
 
 from garita.accounts.models import Staff, StaffSession
@@ -41,11 +41,9 @@ def start_call(*, session: StaffSession, resident: Resident, channel: str) -> Ca
     # A device makes one call at a time. An earlier one is left over from a restart or from a lost response.
     for earlier_call in session.calls.filter_unfinished().exclude(channel=Channel.WHATSAPP).lock_rows():
         terminate_call(earlier_call, EndReason.CANCELED)
-    if channel == Channel.APP and resident.calls.filter_unfinished().filter(channel=Channel.APP).exists():
-        raise ChannelUnavailableError(_("Another guard is calling this resident. Try again in a moment."))
 
     status = CallStatus.AWAITING_OUTCOME if channel == Channel.WHATSAPP else CallStatus.DIALING
-    call = CallRecord.objects.create(
+    call = CallRecord(
         complex=staff.complex,
         unit=resident.unit,
         resident=resident,
@@ -56,6 +54,12 @@ def start_call(*, session: StaffSession, resident: Resident, channel: str) -> Ca
         status=status,
         expires_at=get_expiry_time(channel, status),
     )
+    try:
+        call.save(force_insert=True)
+    except IntegrityError as error:
+        # A unique constraint allows each resident one unfinished app call.
+        raise ChannelUnavailableError(_("Another guard is calling this resident. Try again in a moment.")) from error
+
     if channel == Channel.APP:
         publish_incoming_call(call)
     elif channel == Channel.PHONE:

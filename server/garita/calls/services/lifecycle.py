@@ -58,7 +58,8 @@ def finish_call(call: CallRecord, reason: EndReason) -> None:
     call.ended_at = timezone.now()
     call.save()
     publish_call_status(call)
-    if call.channel == Channel.APP and call.outcome == CallOutcome.NO_ANSWER and end_reason != EndReason.DECLINED:
+    is_missed = call.outcome == CallOutcome.NO_ANSWER and end_reason != EndReason.DECLINED
+    if call.channel == Channel.APP and is_missed and call.resident.active:
         queue_missed_call_mail(call)
 
 

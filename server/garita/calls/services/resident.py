@@ -21,7 +21,7 @@ def lock_app_calls(resident: Resident) -> CallQuerySet:
 @transaction.atomic
 def receive_call(*, resident: Resident) -> CallRecord | None:
     """Return the resident's call in progress, and tell its guard that a portal page is ringing."""
-    call = lock_app_calls(resident).filter_unfinished().order_by("started_at").first()
+    call = lock_app_calls(resident).filter_unfinished().first()
     if call:
         advance_call(call, CallStatus.RINGING)
     return call

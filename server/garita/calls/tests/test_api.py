@@ -3,6 +3,7 @@ import hashlib
 import hmac
 import time
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
@@ -10,6 +11,8 @@ from django.utils import timezone
 from garita.calls.models import CallRecord
 from garita.calls.tests.factories import CallFactory
 from garita.core.events import get_resident_room
+from tests.factories import StaffFactory
+from tests.support import create_staff_client, run_concurrently
 
 
 def test_app_call_rings_the_residents_portal(post_call, resident, published_events, run_on_commit):
@@ -80,7 +83,16 @@ def test_refuses_an_app_call_while_another_guard_is_calling(post_call, resident)
     assert post_call("app").json()["code"] == "channel_unavailable"
 
 
-def test_a_new_call_ends_the_one_that_the_device_left_behind(post_call, create_call):
+def test_concurrent_app_calls_ring_the_resident_once(transactional_db, complex, resident):
+    clients = [create_staff_client(StaffFactory(complex=complex)) for _ in range(4)]
+    body = {"residentId": str(resident.id), "channel": "app"}
+
+    responses = run_concurrently([partial(client.post, "/calls", body) for client in clients])
+
+    assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
+
+
+def test_a_new_call_ends_the_unfinished_call_of_the_device(post_call, create_call):
     earlier_call = create_call(status="ringing")
 
     response = post_call("app")

@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from garita.calls.models import CallRecord
 from garita.calls.tasks import end_expired_calls
+from garita.complexes.services import move_out_resident
 from garita.notifications.delivery import send_pending_mails
 from garita.realtime.tests.support import emit_as_resident
 
@@ -58,6 +59,16 @@ def test_mails_a_missed_app_call_once(create_call, resident, mailoutbox, languag
     send_pending_mails()
 
     assert [(mail.to, mail.subject) for mail in mailoutbox] == [([resident.email], expected_subject)]
+
+
+def test_does_not_mail_a_resident_who_moved_out_during_the_call(create_call, resident, mailoutbox):
+    create_call(status="ringing", expires_at=timezone.now())
+    move_out_resident(resident=resident)
+
+    end_expired_calls()
+    send_pending_mails()
+
+    assert mailoutbox == []
 
 
 def test_the_database_refuses_an_ended_call_without_an_outcome(create_call):
