@@ -7,7 +7,7 @@ from django.utils import timezone
 from garita.calls.models import CallRecord
 from garita.calls.tasks import end_expired_calls
 from garita.complexes.services import move_out_resident
-from garita.notifications.delivery import send_pending_mails
+from garita.notifications.tests.support import deliver_mails
 from garita.realtime.tests.support import emit_as_resident
 
 
@@ -49,26 +49,24 @@ def test_an_app_call_rings_for_30_seconds(post_call, resident, time_machine, ela
 @pytest.mark.parametrize(
     ("language", "expected_subject"), [("en", "Missed call from the gatehouse"), ("es", "Llamada perdida de la caseta")]
 )
-def test_mails_a_missed_app_call_once(create_call, resident, mailoutbox, language, expected_subject):
+def test_mails_a_missed_app_call_once(create_call, resident, language, expected_subject):
     resident.language = language
     resident.save()
     create_call(status="dialing", expires_at=timezone.now())
 
     end_expired_calls()
     end_expired_calls()
-    send_pending_mails()
 
-    assert [(mail.to, mail.subject) for mail in mailoutbox] == [([resident.email], expected_subject)]
+    assert [(mail.to, mail.subject) for mail in deliver_mails()] == [([resident.email], expected_subject)]
 
 
-def test_does_not_mail_a_resident_who_moved_out_during_the_call(create_call, resident, mailoutbox):
+def test_does_not_mail_a_resident_who_moved_out_during_the_call(create_call, resident):
     create_call(status="ringing", expires_at=timezone.now())
     move_out_resident(resident=resident)
 
     end_expired_calls()
-    send_pending_mails()
 
-    assert mailoutbox == []
+    assert deliver_mails() == []
 
 
 def test_the_database_refuses_an_ended_call_without_an_outcome(create_call):

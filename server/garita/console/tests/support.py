@@ -1,5 +1,4 @@
 import io
-import re
 
 from django.contrib.messages import get_messages
 from django.core.files.uploadedfile import SimpleUploadedFile
@@ -46,10 +45,6 @@ def get_form_errors(response):
 
 def get_message_texts(response):
     return [str(message) for message in get_messages(response.wsgi_request)]
-
-
-def get_link(mail):
-    return re.search(r"^http\S+", mail.body, re.MULTILINE).group()
 
 
 def build_workbook(rows):

@@ -5,6 +5,7 @@ from django.urls import reverse
 from garita.accounts.models import User
 from garita.complexes.models import Complex
 from garita.console.tests.support import build_url, create_console_client, get_form_errors, submit_dialog, submit_form
+from garita.notifications.tests.support import deliver_mails
 from tests.factories import ComplexFactory
 
 SETTINGS_DATA = {"language": "en", "photo_retention_days": 90, "min_app_version": "1.0.0"}
@@ -25,7 +26,7 @@ def test_export_and_import_need_a_complex(operator_client, path):
     assert operator_client.post(path).status_code == 403
 
 
-def test_operator_creates_a_complex_with_its_first_admin(operator_client, deliver_mails):
+def test_operator_creates_a_complex_with_its_first_admin(operator_client):
     operator_client.post(build_url(Complex, "add"), CREATION_DATA)
 
     first_admin = Complex.objects.get(name="Villa Naranjos").staff.get()

@@ -11,6 +11,7 @@ from garita.console.tests.support import (
     submit_form,
 )
 from garita.console.views import qr_cards
+from garita.notifications.tests.support import deliver_mails
 from garita.portal.templatetags.portal import render_qr_code
 from tests.factories import ResidentFactory, UserFactory
 from tests.support import capture_queries
@@ -67,7 +68,7 @@ def test_changed_email_ends_portal_sessions(console_client, unit, published_even
     assert "session:ended" in [event.event for event in published_events]
 
 
-def test_invitation_is_mailed(console_client, resident, deliver_mails):
+def test_invitation_is_mailed(console_client, resident):
     submit_dialog(console_client, resident, "send_invitation")
 
     assert [mail.to for mail in deliver_mails()] == [[resident.email]]
@@ -79,7 +80,7 @@ def test_invitation_reports_residents_without_email(console_client, unit, reside
     assert get_message_texts(response) == ["1 invitation was sent. 1 resident has no email or has moved out."]
 
 
-def test_invite_all_skips_those_already_invited(console_client, unit, resident, deliver_mails):
+def test_invite_all_skips_those_already_invited(console_client, unit, resident):
     ResidentFactory(unit=unit, user=UserFactory())
 
     console_client.post(build_url(Resident, "invite_all"), DIALOG_DATA)
@@ -87,7 +88,7 @@ def test_invite_all_skips_those_already_invited(console_client, unit, resident, 
     assert [mail.to for mail in deliver_mails()] == [[resident.email]]
 
 
-def test_invite_all_includes_a_resident_whose_email_was_corrected(console_client, resident, deliver_mails):
+def test_invite_all_includes_a_resident_whose_email_was_corrected(console_client, resident):
     submit_dialog(console_client, resident, "send_invitation")
     submit_form(console_client, resident, {"name": resident.name, "email": "new@example.com"})
 

@@ -5,7 +5,8 @@ from django.urls import reverse
 from django.utils import timezone
 
 from garita.accounts.models import Staff
-from garita.console.tests.support import build_url, get_form_errors, get_link, submit_dialog, submit_form
+from garita.console.tests.support import build_url, get_form_errors, submit_dialog, submit_form
+from garita.notifications.tests.support import deliver_mails, get_action_url
 from tests.factories import PASSWORD, ComplexFactory, StaffFactory
 
 NEW_PASSWORD = "orange tree lantern"
@@ -43,10 +44,10 @@ def test_only_an_active_admin_signs_in(client, db, role, active):
     assert "This console is for administrators" in response.text
 
 
-def test_new_guard_sets_a_password_and_signs_in_to_the_app(client, console_client, staff_data, deliver_mails):
+def test_new_guard_sets_a_password_and_signs_in_to_the_app(client, console_client, staff_data):
     console_client.post(build_url(Staff, "add"), staff_data | {"permissions": "parcel.reassign"})
 
-    set_password(client, get_link(deliver_mails()[0]))
+    set_password(client, get_action_url(deliver_mails()[0]))
 
     response = sign_in_to_app(client, "tomas@example.com", NEW_PASSWORD)
     assert response.json()["staff"]["permissions"] == ["parcel.reassign"]
@@ -61,7 +62,7 @@ def test_permission_can_be_removed(console_client, complex, staff_data):
     assert staff.permissions == []
 
 
-def test_mail_is_in_the_language_of_the_complex(console_client, complex, guard, deliver_mails):
+def test_mail_is_in_the_language_of_the_complex(console_client, complex, guard):
     complex.language = "es"
     complex.save()
 
@@ -106,35 +107,35 @@ def test_changed_email_invalidates_password_and_session(client, console_client, 
     assert sign_in_to_app(client, staff_data["email"], PASSWORD).status_code == 401
 
 
-def test_link_works_once(client, guard, deliver_mails):
+def test_link_works_once(client, guard):
     request_link(client, guard.user.email)
-    link = get_link(deliver_mails()[0])
+    link = get_action_url(deliver_mails()[0])
 
     assert "Your password is saved" in set_password(client, link).text
     assert "This link no longer works" in set_password(client, link).text
 
 
-def test_link_expires_after_three_days(client, guard, deliver_mails, time_machine):
+def test_link_expires_after_three_days(client, guard, time_machine):
     request_link(client, guard.user.email)
-    link = get_link(deliver_mails()[0])
+    link = get_action_url(deliver_mails()[0])
 
     time_machine.move_to(timezone.now() + timedelta(days=3, minutes=1))
 
     assert "This link no longer works" in set_password(client, link).text
 
 
-def test_weak_password_is_refused(client, guard, deliver_mails):
+def test_weak_password_is_refused(client, guard):
     request_link(client, guard.user.email)
 
-    assert "too short" in set_password(client, get_link(deliver_mails()[0]), "abc").text
+    assert "too short" in set_password(client, get_action_url(deliver_mails()[0]), "abc").text
 
 
-def test_unknown_email_gets_the_same_page_and_no_mail(client, db, deliver_mails):
+def test_unknown_email_gets_the_same_page_and_no_mail(client, db):
     assert "Check your email" in request_link(client, "nobody@example.com").text
     assert deliver_mails() == []
 
 
-def test_sixth_request_sends_no_mail(client, guard, deliver_mails):
+def test_sixth_request_sends_no_mail(client, guard):
     for _ in range(5):
         request_link(client, guard.user.email)
 

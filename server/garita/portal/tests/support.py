@@ -1,11 +1,8 @@
-import re
 from html import unescape
 
-from django.core import mail
 from django.test import Client
 from django.utils.html import strip_tags
 
-from garita.notifications.delivery import send_pending_mails
 from garita.portal.services.sign_in import SIGN_IN_LINK, create_link
 
 SIGN_IN_PATH = "/portal/sign-in/"
@@ -30,12 +27,3 @@ def is_signed_in(client):
 
 def get_page_text(response):
     return " ".join(unescape(strip_tags(response.text.replace("<", " <"))).split())
-
-
-def read_mails():
-    send_pending_mails()
-    return mail.outbox
-
-
-def find_link(message):
-    return re.search(r"http\S+#\S+", message.body).group()

@@ -9,9 +9,10 @@ from django.utils.html import escape
 
 from garita.chat.tests.factories import GateMessageFactory, MessageFactory, ThreadFactory
 from garita.complexes.models import Complex
+from garita.notifications.tests.support import deliver_mails
 from garita.parcels.tests.factories import ParcelFactory
 from garita.portal.services.sign_in import invite_resident, send_sign_in_links
-from garita.portal.tests.support import get_page_text, read_mails
+from garita.portal.tests.support import get_page_text
 from tests.factories import PassFactory, PhotoFactory, ResidentFactory, StaffFactory, VisitFactory
 from tests.support import capture_queries
 
@@ -72,7 +73,7 @@ def test_markup_stays_text_in_sign_in_and_invitation_mails(resident):
     send_sign_in_links(email=resident.email)
     invite_resident(resident=resident)
 
-    assert [is_markup_escaped(mail.alternatives[0].content) for mail in read_mails()] == [True, True]
+    assert [is_markup_escaped(mail.alternatives[0].content) for mail in deliver_mails()] == [True, True]
 
 
 @for_each_page

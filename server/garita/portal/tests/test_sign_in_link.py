@@ -6,6 +6,7 @@ from django.test import Client
 
 from garita.complexes.services import move_out_resident
 from garita.core.events import get_complex_room, get_resident_room
+from garita.notifications.tests.support import deliver_mails, get_action_url
 from garita.portal.services.sign_in import (
     INVITATION_LINK,
     SIGN_IN_LINK,
@@ -14,7 +15,7 @@ from garita.portal.services.sign_in import (
     invite_resident,
 )
 from garita.portal.tasks import delete_expired_sessions
-from garita.portal.tests.support import find_link, get_page_text, is_signed_in, read_mails, submit_link
+from garita.portal.tests.support import get_page_text, is_signed_in, submit_link
 from tests.factories import ResidentFactory
 from tests.support import run_concurrently
 
@@ -127,9 +128,9 @@ def test_sign_out_ends_the_session(resident_client):
 
 def test_invitation_mail_opens_the_portal(client, resident):
     invite_resident(resident=resident)
-    [mail] = read_mails()
+    [mail] = deliver_mails()
 
-    submit_link(client, find_link(mail))
+    submit_link(client, get_action_url(mail))
 
     assert mail.to == [resident.email]
     assert is_signed_in(client)

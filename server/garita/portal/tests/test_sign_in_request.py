@@ -3,8 +3,9 @@ from datetime import timedelta
 import pytest
 from django.test import Client
 
+from garita.notifications.tests.support import deliver_mails, get_action_url
 from garita.portal.services.throttling import MAX_REQUESTS_PER_EMAIL, MAX_REQUESTS_PER_IP_ADDRESS
-from garita.portal.tests.support import SIGN_IN_PATH, find_link, get_page_text, read_mails, submit_link
+from garita.portal.tests.support import SIGN_IN_PATH, get_page_text, submit_link
 from tests.factories import ResidentFactory
 
 pytestmark = pytest.mark.django_db
@@ -17,7 +18,7 @@ def request_links(client, email, request_count=1):
 def test_mailed_link_opens_the_portal(client, resident):
     request_links(client, f" {resident.email.upper()} ")
 
-    submit_link(client, find_link(read_mails()[0]))
+    submit_link(client, get_action_url(deliver_mails()[0]))
 
     assert "Hello, Ana" in get_page_text(client.get("/portal/"))
 
@@ -27,7 +28,7 @@ def test_mail_is_in_the_language_of_the_resident(client, unit):
 
     request_links(client, resident.email)
 
-    assert [mail.subject for mail in read_mails()] == ["Tu enlace de acceso para A-101"]
+    assert [mail.subject for mail in deliver_mails()] == ["Tu enlace de acceso para A-101"]
 
 
 @pytest.mark.parametrize("request_count", [1, MAX_REQUESTS_PER_EMAIL + 1])
@@ -45,13 +46,13 @@ def test_response_does_not_reveal_whether_the_address_is_known(client, request_c
 def test_former_resident_gets_no_mail(client):
     request_links(client, ResidentFactory(active=False).email)
 
-    assert read_mails() == []
+    assert deliver_mails() == []
 
 
 def test_staff_member_gets_no_mail(client, administrator):
     request_links(client, administrator.user.email)
 
-    assert read_mails() == []
+    assert deliver_mails() == []
 
 
 def test_residents_who_share_a_mailbox_each_get_their_own_link(client):
@@ -59,8 +60,8 @@ def test_residents_who_share_a_mailbox_each_get_their_own_link(client):
     request_links(client, "family@example.com")
 
     signed_in_residents = set()
-    for mail in read_mails():
-        submit_link(client, find_link(mail))
+    for mail in deliver_mails():
+        submit_link(client, get_action_url(mail))
         signed_in_residents.add(client.get("/portal/").context["resident"])
 
     assert signed_in_residents == set(residents)
@@ -78,7 +79,7 @@ def test_requests_for_one_address_are_throttled_in_any_letter_case(client, resid
 
     assert response.status_code == 429
     assert "Too many attempts" in get_page_text(response)
-    assert len(read_mails()) == MAX_REQUESTS_PER_EMAIL
+    assert len(deliver_mails()) == MAX_REQUESTS_PER_EMAIL
 
 
 def test_requests_from_one_ip_address_are_throttled(client):

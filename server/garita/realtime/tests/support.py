@@ -5,18 +5,16 @@ from uuid import uuid4
 from django.test import Client
 
 from garita.accounts.authentication import create_access_token
+from garita.portal.services.sign_in import get_or_create_users
 from garita.realtime.handshake import Handshake
 from garita.realtime.server import process_event
-from tests.factories import UserFactory
 
 
 def sign_in_resident(resident):
     """Return a Django test client that holds a portal session of `resident`."""
-    if resident.user is None:
-        resident.user = UserFactory()
-        resident.save(update_fields=["user"])
+    [user] = get_or_create_users([resident])
     browser = Client()
-    browser.force_login(resident.user, backend="sesame.backends.ModelBackend")
+    browser.force_login(user, backend="sesame.backends.ModelBackend")
     return browser
 
 
