@@ -1,4 +1,4 @@
-"""What a guard does to a call."""
+"""Starts and ends calls for a staff session."""
 
 from uuid import UUID
 

@@ -1,4 +1,4 @@
-"""What a resident does to an app call, from the portal."""
+"""The status transitions of an app call that the resident's portal requests."""
 
 from uuid import UUID
 

@@ -71,7 +71,7 @@ def test_does_not_ring_the_resident_after_a_cancellation(replay_pbx):
     assert replay_pbx.requests == ["POST /channels/call-gate", *CLEANUP_REQUESTS]
 
 
-def test_reads_a_vanished_gate_channel_as_a_cancellation(replay_pbx):
+def test_reads_a_destroyed_gate_channel_as_a_cancellation(replay_pbx):
     replay_pbx.find_exchange("POST /channels/call-gate/ring")["status"] = 404
 
     assert run_call(replay_pbx) == EndReason.CANCELED

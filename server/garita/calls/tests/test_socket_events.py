@@ -75,7 +75,7 @@ def test_an_accepted_call_is_answered_only_once_its_audio_connects(accepted_call
 
 
 @pytest.mark.parametrize("event", ["call:accept", "call:decline", "call:connected", "call:end"])
-def test_a_housemate_cannot_act_on_the_call(ringing_call, unit, event):
+def test_another_resident_of_the_unit_cannot_act_on_the_call(ringing_call, unit, event):
     ack = emit_as_resident(ReachableResidentFactory(unit=unit), event, {"id": str(ringing_call.id)})
 
     assert ack["code"] == "not_found"

@@ -15,11 +15,21 @@ def get_detail_text(client, record):
     return client.get(build_url(record, "change", record.id)).text
 
 
-def test_records_are_read_only(console_client, guard, resident):
-    for record in [VisitFactory(entry_staff=guard), ParcelFactory(resident=resident), CallFactory(resident=resident)]:
-        assert submit_form(console_client, record, {}).status_code == 403
-        assert console_client.post(build_url(record, "delete", record.id), {"post": "yes"}).status_code == 403
-        assert console_client.get(build_url(record, "add")).status_code == 403
+@pytest.fixture(params=[VisitFactory, ParcelFactory, CallFactory])
+def record(request, complex, resident):
+    return request.param(complex=complex, resident=resident)
+
+
+def test_record_cannot_be_changed(console_client, record):
+    assert submit_form(console_client, record, {}).status_code == 403
+
+
+def test_record_cannot_be_deleted(console_client, record):
+    assert console_client.post(build_url(record, "delete", record.id), {"post": "yes"}).status_code == 403
+
+
+def test_record_cannot_be_added(console_client, record):
+    assert console_client.get(build_url(record, "add")).status_code == 403
 
 
 def test_list_shows_times_in_the_zone_of_the_complex(console_client, guard):

@@ -48,13 +48,13 @@ def test_route_shows_the_reason_of_a_pause(resident_client, route):
 
 
 @for_each_private_route
-def test_route_follows_the_plan(resident_client, route):
-    for path_prefix, plan_flag in PLAN_FLAGS.items():
-        Complex.objects.update(**{name: name != plan_flag for name in Complex.PLAN_FIELDS})
+@pytest.mark.parametrize(("path_prefix", "plan_flag"), PLAN_FLAGS.items())
+def test_route_follows_the_plan(resident_client, route, path_prefix, plan_flag):
+    Complex.objects.update(**{name: name != plan_flag for name in Complex.PLAN_FIELDS})
 
-        is_refused = request_route(resident_client, route).status_code == 403
+    is_refused = request_route(resident_client, route).status_code == 403
 
-        assert is_refused == str(route.pattern).startswith(path_prefix)
+    assert is_refused == str(route.pattern).startswith(path_prefix)
 
 
 def test_console_session_does_not_open_the_portal(client, administrator):

@@ -64,14 +64,14 @@ def test_portal_sign_out_closes_only_the_sockets_of_that_browser(worker_urls, co
 def test_token_expiry_closes_only_the_socket_of_that_token(
     short_interval_url, connect_staff, open_socket, guard_session, thread
 ):
-    lasting_socket = connect_staff(short_interval_url, guard_session)
+    valid_socket = connect_staff(short_interval_url, guard_session)
     token = AccessToken(create_access_token(guard_session))
     token.set_exp(lifetime=timedelta(seconds=3))
 
     expiring_socket = open_socket(short_interval_url, token=str(token))
 
     assert SESSION_ENDED in expiring_socket.read_events_before("disconnect")
-    assert lasting_socket.emit_with_ack("thread:open", {"threadId": str(thread.id)})["ok"]
+    assert valid_socket.emit_with_ack("thread:open", {"threadId": str(thread.id)})["ok"]
 
 
 def test_cookie_expiry_closes_the_residents_socket(short_interval_url, connect_resident, resident):
