@@ -17,3 +17,8 @@ export function getPostedBodies(url) {
 export function getRequestedParams(url) {
   return mockApi.history.get.filter((request) => request.url === url).map((request) => request.params);
 }
+
+/** Returns a handler for `reply` that answers with `status` and `body` after `delayMs`. */
+export function delayReply(delayMs, status, body) {
+  return () => new Promise((resolve) => setTimeout(resolve, delayMs, [status, body]));
+}

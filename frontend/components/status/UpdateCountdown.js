@@ -1,11 +1,11 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '@/components/ui/Banner';
 import { useNow } from '@/hooks/sync/useNow';
+import { useIsIdle } from '@/hooks/updates/useIsIdle';
 import { useCallStore } from '@/stores/callStore';
-import { useQueueStore } from '@/stores/queueStore';
 
 const COUNTDOWN_SECONDS = 60;
 const TICK_INTERVAL_MS = 1000;
@@ -16,18 +16,21 @@ export default function UpdateCountdown({ postponementEndTime, onPostpone, onFin
   const pathname = usePathname();
   const params = useGlobalSearchParams();
   const isInCall = useCallStore((state) => state.activeCall !== null);
-  const isSavingRecord = useQueueStore((state) => state.firstAttemptIds.length > 0);
   const currentTime = useNow(TICK_INTERVAL_MS).getTime();
   const [mountTime] = useState(currentTime);
+  const hasFinishedRef = useRef(false);
+  const isIdle = useIsIdle(currentTime);
 
   const elapsedSeconds = Math.round((currentTime - Math.max(mountTime, postponementEndTime)) / 1000);
   const seconds = Math.max(COUNTDOWN_SECONDS - elapsedSeconds, 0);
-  const isFinished = seconds === 0 && !isInCall && !isSavingRecord;
+  const isFinished = seconds === 0 && isIdle;
+  const waitingTitle = isInCall ? t('afterCall') : t('whenIdle');
 
-  const handleFinish = useEffectEvent(() => onFinish({ pathname, params }));
   useEffect(() => {
-    if (isFinished) handleFinish();
-  }, [isFinished]);
+    if (!isFinished || hasFinishedRef.current) return;
+    hasFinishedRef.current = true;
+    onFinish({ pathname, params });
+  }, [isFinished, onFinish, pathname, params]);
 
   if (currentTime < postponementEndTime) return null;
   return (
@@ -35,7 +38,7 @@ export default function UpdateCountdown({ postponementEndTime, onPostpone, onFin
       role="timer"
       tone="brand"
       icon="refresh-circle"
-      title={seconds === 0 && isInCall ? t('afterCall') : t('countdown', { seconds })}
+      title={seconds === 0 ? waitingTitle : t('countdown', { seconds })}
       message={t('draftsSaved')}
       action={onPostpone && { label: t('postpone'), onPress: onPostpone }}
     />

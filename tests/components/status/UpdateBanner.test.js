@@ -4,8 +4,10 @@ import { act, screen } from '@testing-library/react-native';
 import { updateComplex } from '@/services/config';
 import { useCallStore } from '@/stores/callStore';
 import { buildComplex } from '@tests/support/builders/config';
+import { buildVisit } from '@tests/support/builders/visits';
 import { downloadUpdate, getRunningBuild, reloadApp } from '@tests/support/device/appUpdates';
 import { pressButton, typeText } from '@tests/support/interactions';
+import { delayReply, mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { resetMemory } from '@tests/support/state';
 
@@ -125,7 +127,8 @@ test('waits for a call to end', async () => {
   await advanceTime(2 * MINUTE_MS);
   expect(reloadApp).not.toHaveBeenCalled();
 
-  await act(async () => useCallStore.setState({ activeCall: null }));
+  act(() => useCallStore.setState({ activeCall: null }));
+  await advanceTime(3000);
 
   expect(reloadApp).toHaveBeenCalledTimes(1);
 });
@@ -138,4 +141,49 @@ test('does not reload while a draft exists only in memory', async () => {
   await advanceTime(MINUTE_MS);
 
   expect(reloadApp).not.toHaveBeenCalled();
+});
+
+test('does not reopen a form that was being saved at zero', async () => {
+  mockApi.onPost('/visits').reply(delayReply(4000, 201, buildVisit()));
+  await renderOutdatedApp('/access-form?name=Camila&unitId=unit-a101&passId=pass-1');
+  await advanceTime(58_000);
+  await pressButton('Save entry');
+  await advanceTime(3000);
+  await advanceTime(1000);
+  expect(reloadApp).not.toHaveBeenCalled();
+  await advanceTime(3000);
+
+  const app = await restartApp();
+
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+  expect(app.getPathname()).toBe('/');
+});
+
+test('waits while the guard is taking a photo', async () => {
+  await renderOutdatedApp('/access-form');
+  await pressButton('ID: add photo');
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(reloadApp).not.toHaveBeenCalled();
+});
+
+test('does not reopen the screen at a later start when the reload was skipped', async () => {
+  await renderOutdatedApp('/access-form');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await typeText('Name', 'Hannah Lee');
+  await advanceTime(MINUTE_MS);
+
+  const app = await restartApp();
+
+  expect(app.getPathname()).toBe('/');
+});
+
+test('tells the guard when the reload fails', async () => {
+  reloadApp.mockRejectedValueOnce(new Error('ERR_UPDATES_RELOAD'));
+  await renderOutdatedApp();
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText('The update did not start. Close Garita and open it again.')).toBeOnTheScreen();
 });
