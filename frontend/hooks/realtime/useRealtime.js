@@ -16,6 +16,11 @@ import { useSocketEvent } from './useSocketEvent';
 
 const SUMMARY_RESOURCES = ['visits', 'parcels'];
 
+/** The server keeps no events for a disconnected socket. The record cache is too large to refetch on every connect. */
+function handleConnect() {
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'recordCache' });
+}
+
 function handleDataChanged({ resource }) {
   refetchResource(resource);
   if (SUMMARY_RESOURCES.includes(resource)) {
@@ -41,8 +46,7 @@ export function useRealtime() {
   const token = useSessionStore((state) => state.token);
   const { language } = useTranslation().i18n;
 
-  // The server keeps no events for a disconnected socket.
-  useSocketEvent('connect', () => queryClient.invalidateQueries());
+  useSocketEvent('connect', handleConnect);
   useSocketEvent('data:changed', handleDataChanged);
   useSocketEvent('complex:status', ({ status, reason }) => handleComplexChanged({ status, pauseReason: reason }));
   useSocketEvent('config:changed', handleComplexChanged);

@@ -111,6 +111,15 @@ test('comes back by itself after a server restart, with the badge of a message t
   expect(screen.getByText('Online')).toBeOnTheScreen();
 });
 
+test('a brief disconnection does not download every pending parcel again', async () => {
+  await renderIdleApp();
+
+  await fakeSocket.drop();
+  await fakeSocket.restore();
+
+  expect(getRequestedParams('/parcels')).toEqual([]);
+});
+
 test('signs out at once when the server ends the session', async () => {
   mockConfig();
   await renderApp();
