@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import HandoverSelection from '@/components/parcels/HandoverSelection';
 import QueryView from '@/components/ui/QueryView';
 import Screen from '@/components/ui/Screen';
 import { useRecord } from '@/hooks/sync/useRecord';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { returnToScanner } from '@/services/navigation';
 import { useScanStore } from '@/stores/scanStore';
 
@@ -20,13 +21,13 @@ function ParcelScan({ parcelId, onVerify }) {
 export default function ParcelHandoverScreen() {
   const { t } = useTranslation('parcels');
   const { parcelId, source } = useLocalSearchParams();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen(returnToScanner);
   const lastScan = useScanStore((state) => state.scan);
   const [scan, setScan] = useState(source === 'scan' ? lastScan : null);
 
   function handleFinish() {
     if (!parcelId && !source) setScan(null);
-    else if (navigation.isFocused()) returnToScanner();
+    else closeScreen();
   }
 
   if (scan?.result.resident) {

@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,12 @@ import RestoredDraftBanner from '@/components/records/RestoredDraftBanner';
 import Button from '@/components/ui/Button';
 import FormScreen from '@/components/ui/FormScreen';
 import { useIntakeForm } from '@/hooks/parcels/useIntakeForm';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { goBack } from '@/services/navigation';
 
 export default function ParcelIntakeScreen() {
   const { t } = useTranslation('parcels');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen(goBack);
   const { form, isRestored, saveParcel, resetDraft } = useIntakeForm();
   const { isSubmitting } = useFormState({ control: form.control });
   // A new key remounts the fields, which clears the password and focuses the tracking number.
@@ -24,10 +24,7 @@ export default function ParcelIntakeScreen() {
   }
 
   async function handleSaveAndClose(values) {
-    if (await saveParcel(values)) {
-      resetDraft();
-      if (navigation.isFocused()) goBack();
-    }
+    if (await saveParcel(values)) closeScreen();
   }
 
   async function handleSaveAndContinue(values) {

@@ -5,9 +5,9 @@ import { setIsOnline } from '@/stores/connectionStore';
 import { buildResident } from '@tests/support/builders/directory';
 import { buildDeliveredParcel, buildParcel } from '@tests/support/builders/parcels';
 import { pressButton } from '@tests/support/interactions';
-import { getPostedBodies, mockApi } from '@tests/support/mockApi';
+import { delayReply, getPostedBodies, mockApi } from '@tests/support/mockApi';
 import { mockParcels } from '@tests/support/parcels';
-import { renderApp } from '@tests/support/renderApp';
+import { advanceTime, renderApp } from '@tests/support/renderApp';
 import { submitReaderInput } from '@tests/support/scanner';
 
 const TOKEN = '7'.repeat(20);
@@ -139,6 +139,29 @@ test('Retry completes a handover after a server error', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('3 packages handed to Ana Ruiz')).toBeOnTheScreen();
+});
+
+test('a failed Retry still lists the parcels that were already handed over', async () => {
+  mockApi.onPost(DHL_PATH).reply(500);
+  await renderSelection();
+  await pressButton('Hand over 3 packages');
+  mockApi.onPost(AMAZON_PATH).reply(500);
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('summary', { name: /Amazon/ })).toHaveTextContent(/Handed over/);
+});
+
+test('a late response to an earlier scan does not replace the current resident', async () => {
+  const earlierResident = buildResident({ name: 'Priya Nair', unitId: 'unit-b202', unitLabel: 'B-202' });
+  mockApi.onPost('/scans').reply(delayReply(1500, 200, { state: 'resident', resident: earlierResident }));
+  await renderSelection();
+  mockScannedResident();
+  await submitReaderInput('8'.repeat(20));
+
+  await advanceTime(1500);
+
+  expect(screen.getByText('Unit A-101')).toBeOnTheScreen();
 });
 
 test('does not scan without a connection', async () => {

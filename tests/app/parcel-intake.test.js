@@ -220,3 +220,13 @@ test('restores an unsaved form', async () => {
 
   expect(screen.getByLabelText('Tracking number')).toHaveDisplayValue('LOCAL-77');
 });
+
+test('leaves no draft behind after "Save and receive another"', async () => {
+  await renderCompletedForm();
+  await pressButton('Save and receive another');
+
+  await pressButton('Back');
+  await pressButton('Receive Parcel');
+
+  expect(screen.queryByText('Unsaved form restored')).not.toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CameraModal from '@/components/photos/CameraModal';
+import ConnectionBanner from '@/components/status/ConnectionBanner';
 import AppText from '@/components/ui/AppText';
-import Banner from '@/components/ui/Banner';
 import IconButton from '@/components/ui/IconButton';
 import Input from '@/components/ui/Input';
 import Row from '@/components/ui/Row';
@@ -34,14 +34,7 @@ export default function Composer({ threadId, onSend }) {
 
   return (
     <>
-      {!isConnected && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline"
-          title={t('common:connectionNeeded')}
-          message={t('composer.offlineMessage')}
-        />
-      )}
+      {!isConnected && <ConnectionBanner message={t('composer.offlineMessage')} />}
       {isConnected && !text && <QuickReplies onSelect={setText} />}
       {Boolean(photoFileName) && <AttachedPhoto fileName={photoFileName} onRemove={() => setPhoto(null)} />}
       {text.length >= MIN_COUNTED_LENGTH && (

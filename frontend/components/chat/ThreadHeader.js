@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '@/components/ui/IconButton';
+import CallButton from '@/components/calls/CallButton';
 import ScreenHeader from '@/components/ui/ScreenHeader';
 import { useDirectory } from '@/hooks/directory/useDirectory';
 import { useFeatures } from '@/hooks/ui/useFeatures';
@@ -21,17 +20,7 @@ export default function ThreadHeader({ thread, onBack }) {
       title={unitLabel}
       subtitle={residentNames.join(', ')}
       onBack={onBack}
-      action={
-        hasCalls && (
-          <IconButton
-            variant="tinted"
-            tone="calls"
-            icon="call"
-            label={t('thread.call', { unit: unitLabel })}
-            onPress={() => router.navigate({ pathname: '/call', params: { unitId } })}
-          />
-        )
-      }
+      action={hasCalls && <CallButton iconOnly label={t('thread.call', { unit: unitLabel })} unitId={unitId} />}
     />
   );
 }

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import Scanner from '@/components/scanner/Scanner';
 import Banner from '@/components/ui/Banner';
 import EmptyState from '@/components/ui/EmptyState';
+import { useTokenLookup } from '@/hooks/scanner/useTokenLookup';
 import { useIsOnline } from '@/hooks/sync/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
 import { playFeedback } from '@/services/feedback';
 import { probeServer } from '@/services/sync/connection';
-import { lookUpToken } from '@/services/sync/tokenLookup';
-import { isWellFormedToken } from '@/utils/tokens';
 
 import ParcelRow from './ParcelRow';
 
@@ -17,7 +16,7 @@ import ParcelRow from './ParcelRow';
 export default function HandoverScan({ parcel, onVerify }) {
   const { t } = useTranslation('parcels');
   const isOnline = useIsOnline();
-  const [isBusy, setIsBusy] = useState(false);
+  const lookup = useTokenLookup();
   const [scanError, setScanError] = useState(null);
 
   function getScanError({ state, resident, isOffline }) {
@@ -34,19 +33,23 @@ export default function HandoverScan({ parcel, onVerify }) {
     return null;
   }
 
-  async function handleScan(token) {
-    setIsBusy(true);
-    let error;
-    try {
-      const result = isWellFormedToken(token) ? await lookUpToken(token) : { state: 'unknown' };
-      error = getScanError(result);
-      if (!error) onVerify({ token, result });
-    } catch (requestError) {
-      error = { title: getErrorMessage(requestError) };
-    }
-    playFeedback(error ? 'refused' : 'valid');
+  function refuseScan(error) {
+    playFeedback('refused');
     setScanError(error);
-    setIsBusy(false);
+  }
+
+  function handleResult(result, token) {
+    const error = getScanError(result);
+    if (error) return refuseScan(error);
+    playFeedback('valid');
+    onVerify({ token, result });
+  }
+
+  function handleScan(token) {
+    lookup.mutate(token, {
+      onSuccess: handleResult,
+      onError: (error) => refuseScan({ title: getErrorMessage(error) }),
+    });
   }
 
   if (!isOnline) {
@@ -63,7 +66,7 @@ export default function HandoverScan({ parcel, onVerify }) {
     <>
       {parcel && <ParcelRow parcel={parcel} tags={null} />}
       {scanError && <Banner tone="danger" icon="close-circle" {...scanError} />}
-      <Scanner mode="token" hint={t('handover.scanHint')} busy={isBusy} onScan={handleScan} />
+      <Scanner mode="token" hint={t('handover.scanHint')} busy={lookup.isPending} onScan={handleScan} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ConnectionBanner from '@/components/status/ConnectionBanner';
 import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import QueryList from '@/components/ui/QueryList';
@@ -13,7 +14,6 @@ import { useParcels } from '@/hooks/parcels/useParcels';
 import { useIsOnline } from '@/hooks/sync/useIsOnline';
 import { playFeedback } from '@/services/feedback';
 
-import ConnectionBanner from './ConnectionBanner';
 import HandoverOutcomes from './HandoverOutcomes';
 import HandoverRow from './HandoverRow';
 
@@ -83,7 +83,7 @@ export default function HandoverSelection({ resident, qrToken, onFinish }) {
         subtitle={t('unit', { label: resident.unitLabel })}
         trailing={<StatusPill tone="success" label={t('handover.verified')} />}
       />
-      <ConnectionBanner message={t('handover.offline')} />
+      {!isOnline && <ConnectionBanner message={t('handover.offline')} />}
       <SectionLabel>{t('handover.pending')}</SectionLabel>
       <QueryList
         query={parcelsQuery}

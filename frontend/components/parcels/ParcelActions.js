@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import CallButton from '@/components/calls/CallButton';
 import Button from '@/components/ui/Button';
 import Note from '@/components/ui/Note';
 import Row from '@/components/ui/Row';
@@ -24,15 +25,7 @@ export default function ParcelActions({ parcel }) {
       />
       {(hasCalls || canReassignParcels) && (
         <Row equal>
-          {hasCalls && (
-            <Button
-              variant="tinted"
-              tone="calls"
-              icon="call"
-              label={t('actions.call')}
-              onPress={() => router.navigate({ pathname: '/call', params: { unitId, residentId } })}
-            />
-          )}
+          {hasCalls && <CallButton label={t('actions.call')} unitId={unitId} residentId={residentId} />}
           {canReassignParcels && (
             <Button
               variant="outline"

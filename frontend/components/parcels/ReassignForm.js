@@ -1,7 +1,7 @@
-import { useNavigation } from 'expo-router';
-import { useFormState } from 'react-hook-form';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import ConnectionBanner from '@/components/status/ConnectionBanner';
 import Button from '@/components/ui/Button';
 import FormField from '@/components/ui/FormField';
 import FormScreen from '@/components/ui/FormScreen';
@@ -10,37 +10,37 @@ import { useToast } from '@/contexts/ToastContext';
 import { useSubmitErrorHandler } from '@/hooks/parcels/useSubmitErrorHandler';
 import { useDraftForm } from '@/hooks/sync/useDraftForm';
 import { useIsOnline } from '@/hooks/sync/useIsOnline';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { reassignParcel } from '@/services/api/parcels';
 import { goBack } from '@/services/navigation';
 import { storeConfirmedRecord } from '@/services/sync/recordCache';
 import { MAX_REASON_LENGTH, MIN_REASON_LENGTH } from '@/utils/parcelLimits';
 
-import ConnectionBanner from './ConnectionBanner';
 import ParcelRow from './ParcelRow';
 import RecipientFields from './RecipientFields';
 
 export default function ReassignForm({ parcel }) {
   const { t } = useTranslation('parcels');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen(goBack);
   const { showSuccess } = useToast();
   const isOnline = useIsOnline();
   const { form, resetDraft } = useDraftForm({
     name: `reassign:${parcel.id}`,
     defaultValues: { unitId: parcel.unitId, residentId: null, reason: '' },
   });
-  const { isSubmitting } = useFormState({ control: form.control });
   const handleSubmitError = useSubmitErrorHandler(form);
-
-  async function handleSave(values) {
-    try {
-      const updatedParcel = await reassignParcel(parcel.id, values);
+  const reassignment = useMutation({
+    mutationFn: (values) => reassignParcel(parcel.id, values),
+    onSuccess: async (updatedParcel) => {
       await storeConfirmedRecord('parcels', updatedParcel);
       showSuccess(t('reassign.done', { name: updatedParcel.residentName }));
       resetDraft();
-      if (navigation.isFocused()) goBack();
-    } catch (error) {
-      handleSubmitError(error);
-    }
+      closeScreen();
+    },
+  });
+
+  function handleSave(values) {
+    return reassignment.mutateAsync(values).catch(handleSubmitError);
   }
 
   function validateResident(residentId) {
@@ -61,13 +61,13 @@ export default function ReassignForm({ parcel }) {
           icon="swap-horizontal"
           label={t('reassign.confirm')}
           disabled={!isOnline}
-          loading={isSubmitting}
+          loading={reassignment.isPending}
           onPress={form.handleSubmit(handleSave)}
         />
       }
     >
       <ParcelRow parcel={parcel} tags={null} />
-      <ConnectionBanner message={t('reassign.offline')} />
+      {!isOnline && <ConnectionBanner message={t('reassign.offline')} />}
       <RecipientFields form={form} validateResident={validateResident} />
       <FormField
         control={form.control}
