@@ -18,6 +18,10 @@ body {
     sans-serif;
 }
 
+button {
+  background: none;
+}
+
 header {
   display: flex;
   flex-wrap: wrap;
