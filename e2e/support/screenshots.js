@@ -27,19 +27,47 @@ async function checkAccessibility(page, name) {
   expect.soft(seriousViolations, `Accessibility of ${name}`).toEqual([]);
 }
 
-/** Saves the current state at every viewport as output/screenshots/<name>-<width>x<height>.png, then runs axe. */
+/** Multiplies the size of all text except icon glyphs, as a device's font scale does. Returns a handle that undoes it. */
+function scaleText(page, fontScale) {
+  return page.evaluateHandle((scale) => {
+    const hasOwnText = (element) => [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+    const textStyles = [...document.body.querySelectorAll('*')]
+      .filter((element) => hasOwnText(element) || element.matches('input, textarea'))
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize, lineHeight };
+      })
+      .filter(({ fontFamily }) => !/icons|symbols/i.test(fontFamily));
+    const animations = textStyles.map(({ element, fontSize, lineHeight }) => {
+      const scaleLength = (length) => (length === 'normal' ? length : `${parseFloat(length) * scale}px`);
+      return element.animate(
+        { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) },
+        { fill: 'forwards' },
+      );
+    });
+    return () => animations.forEach((animation) => animation.cancel());
+  }, fontScale);
+}
+
+async function saveScreenshot(page, fileName) {
+  await waitForStableLayout(page);
+  await page.screenshot({ path: `output/screenshots/${fileName}.png`, animations: 'disabled' });
+}
+
+/** Saves the current state in output/screenshots at every viewport and with 130% text, then runs axe. */
 async function captureScreen(page, name) {
   const initialViewport = page.viewportSize();
   for (const viewport of Object.values(VIEWPORTS)) {
     await page.setViewportSize(viewport);
-    await waitForStableLayout(page);
-    await page.screenshot({
-      path: `output/screenshots/${name}-${viewport.width}x${viewport.height}.png`,
-      animations: 'disabled',
-    });
+    await saveScreenshot(page, `${name}-${viewport.width}x${viewport.height}`);
   }
   await page.setViewportSize(initialViewport);
   await waitForStableLayout(page);
+
+  const restoreTextHandle = await scaleText(page, 1.3);
+  await saveScreenshot(page, `${name}-large-text`);
+  await restoreTextHandle.evaluate((restoreText) => restoreText());
+
   await checkAccessibility(page, name);
 }
 
