@@ -31,6 +31,11 @@ export default function TrackingField({ onChange, ...fieldProps }) {
     handleScan(text);
   }
 
+  function handleTypeCode() {
+    setIsScannerVisible(false);
+    setIsKeyboardEnabled(true);
+  }
+
   return (
     <>
       <TextField
@@ -55,6 +60,7 @@ export default function TrackingField({ onChange, ...fieldProps }) {
         title={t('intake.scanLabel')}
         hint={t('intake.scanHint')}
         onScan={handleCameraScan}
+        onTypeCode={handleTypeCode}
         onClose={() => setIsScannerVisible(false)}
       />
     </>

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import SheetModal from '@/components/modals/SheetModal';
 import Button from '@/components/ui/Button';
 import TextField from '@/components/ui/TextField';
+import { useSheetAutoFocus } from '@/hooks/ui/useSheetAutoFocus';
 import { extractDigits, TOKEN_LENGTH } from '@/utils/tokens';
 
-export default function ManualEntryModal({ mode, onSubmit, onClose }) {
+export default function ManualEntryModal({ onSubmit, onClose }) {
   const { t } = useTranslation('scanner');
+  const autoFocusProps = useSheetAutoFocus();
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isTokenMode = mode === 'token';
   const counts = { digitCount: extractDigits(text).length, length: TOKEN_LENGTH };
-  const isValid = !isTokenMode || counts.digitCount === TOKEN_LENGTH;
+  const isValid = counts.digitCount === TOKEN_LENGTH;
 
   function handleSubmit() {
     setIsSubmitted(true);
@@ -29,13 +30,12 @@ export default function ManualEntryModal({ mode, onSubmit, onClose }) {
       footer={<Button icon="checkmark" label={t('manual.submit')} onPress={handleSubmit} />}
     >
       <TextField
-        autoFocus
-        autoCapitalize="characters"
+        {...autoFocusProps}
         autoCorrect={false}
-        inputMode={isTokenMode ? 'numeric' : 'text'}
+        inputMode="numeric"
         label={t('manual.code')}
-        placeholder={isTokenMode ? t('manual.placeholder') : undefined}
-        hint={isTokenMode && t('manual.progress', counts)}
+        placeholder={t('manual.placeholder')}
+        hint={t('manual.progress', counts)}
         error={isSubmitted && !isValid && t('manual.wrongLength', counts)}
         value={text}
         onChange={setText}

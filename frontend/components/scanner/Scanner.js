@@ -73,9 +73,7 @@ export default function Scanner({ onScan, onTypeCode, mode = 'token', hint, busy
         onSubmit={handleInput}
         style={styles.readerField}
       />
-      {isManualEntryOpen && (
-        <ManualEntryModal mode={mode} onSubmit={handleInput} onClose={() => setIsManualEntryOpen(false)} />
-      )}
+      {isManualEntryOpen && <ManualEntryModal onSubmit={handleInput} onClose={() => setIsManualEntryOpen(false)} />}
     </LinearGradient>
   );
 }
