@@ -9,6 +9,7 @@ import Row from '@/components/ui/Row';
 import { useIsPaused } from '@/hooks/realtime/useIsPaused';
 import { useModalRegistration } from '@/stores/modalStore';
 import styles from '@/styles/components/photos/CameraModal.styles';
+import { COLORS } from '@/styles/theme';
 
 import PhotoCamera from './PhotoCamera';
 import PhotoReview from './PhotoReview';
@@ -42,6 +43,7 @@ export default function CameraModal({ visible, title, fileName, onCapture, onRem
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      backdropColor={COLORS.page}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={handleClose}

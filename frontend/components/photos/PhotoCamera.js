@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Platform, View } from 'react-native';
 
 import AppPressable from '@/components/ui/AppPressable';
 import Banner from '@/components/ui/Banner';
@@ -13,6 +13,9 @@ import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { savePhoto } from '@/services/sync/photos';
 import styles from '@/styles/components/photos/PhotoCamera.styles';
 import { COLORS } from '@/styles/theme';
+
+// Android defaults to the sensor's full resolution and decodes each photo in memory. iOS defaults to 1080p.
+const PICTURE_SIZE = Platform.select({ android: '2048x1536' });
 
 export default function PhotoCamera({ onCapture }) {
   const { t } = useTranslation('photos');
@@ -56,6 +59,7 @@ export default function PhotoCamera({ onCapture }) {
           <CameraView
             ref={cameraRef}
             facing={facing}
+            pictureSize={PICTURE_SIZE}
             enableTorch={isTorchOn}
             onCameraReady={() => setIsReady(true)}
             onMountError={() => setStatus('failed')}

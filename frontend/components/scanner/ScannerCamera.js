@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import Column from '@/components/ui/Column';
 import IconButton from '@/components/ui/IconButton';
@@ -19,6 +19,16 @@ export default function ScannerCamera({ mode, isTorchOn, onTorchChange, onScan, 
   const facing = usePreferencesStore((state) => state.cameraFacing);
   const isBackCamera = facing === 'back';
 
+  function switchCamera() {
+    updatePreferences({ cameraFacing: isBackCamera ? 'front' : 'back' });
+  }
+
+  function handleMountError() {
+    onMountError();
+    // Android reports this error when no camera has the requested `facing`, so a retry must use the other one.
+    if (Platform.OS === 'android') switchCamera();
+  }
+
   return (
     <>
       <CameraView
@@ -26,7 +36,7 @@ export default function ScannerCamera({ mode, isTorchOn, onTorchChange, onScan, 
         enableTorch={isBackCamera && isTorchOn}
         barcodeScannerSettings={SETTINGS_BY_MODE[mode]}
         onBarcodeScanned={({ data }) => onScan(data, 'camera')}
-        onMountError={onMountError}
+        onMountError={handleMountError}
         style={StyleSheet.absoluteFill}
       />
       <Column gap="sm" style={styles.controls}>
@@ -39,11 +49,7 @@ export default function ScannerCamera({ mode, isTorchOn, onTorchChange, onScan, 
           disabled={!isBackCamera}
           onPress={() => onTorchChange(!isTorchOn)}
         />
-        <IconButton
-          icon="camera-reverse-outline"
-          label={t('camera.switch')}
-          onPress={() => updatePreferences({ cameraFacing: isBackCamera ? 'front' : 'back' })}
-        />
+        <IconButton icon="camera-reverse-outline" label={t('camera.switch')} onPress={switchCamera} />
       </Column>
     </>
   );
