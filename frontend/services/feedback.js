@@ -1,4 +1,4 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import messageSound from '@/assets/sounds/message.wav';
@@ -14,6 +14,10 @@ const FEEDBACK_BY_TYPE = {
 
 const playersByType = {};
 
+// The default mode interrupts other apps' audio, such as a push-to-talk radio. It is replaced at startup, because
+// changing the mode during a call would close the microphone on iOS.
+setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+
 /**
  * Plays the haptic of `type`, and its sound unless the device is muted.
  *
@@ -27,5 +31,9 @@ export function playFeedback(type) {
   // Without keepAudioSessionActive, a finished sound ends the iOS audio session and silences a call.
   playersByType[type] ??= createAudioPlayer(sound, { keepAudioSessionActive: true });
   playersByType[type].seekTo(0);
-  playersByType[type].play();
+  try {
+    playersByType[type].play();
+  } catch {
+    // play() throws when iOS refuses the audio session. The caller must still show its result.
+  }
 }
