@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 
 import styles from '@/styles/components/ui/AppPressable.styles';
 
@@ -30,6 +30,14 @@ export default function AppPressable({ onPress, role = 'button', disabled, style
     }
   }
 
+  // On Android, focusable={false} also removes the click listener that accessibility services invoke.
+  const activationProps = Platform.OS === 'android' && {
+    // `role` takes precedence, but the native action handler throws when `accessibilityRole` is unset.
+    accessibilityRole: 'button',
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: disabled ? undefined : handlePress,
+  };
+
   return (
     <Pressable
       role={role}
@@ -38,6 +46,7 @@ export default function AppPressable({ onPress, role = 'button', disabled, style
       onKeyDownCapture={cancelEnterKey}
       onPress={handlePress}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...activationProps}
       {...pressableProps}
     />
   );

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import AppPressable from '@/components/ui/AppPressable';
 
@@ -26,4 +27,25 @@ test("declines key focus, so that a reader's Enter cannot press it", () => {
   render(<AppPressable onPress={jest.fn()} />);
 
   expect(screen.getByRole('button')).toHaveProp('focusable', false);
+});
+
+describe("Android's accessibility click", () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('presses the control', () => {
+    const onPress = jest.fn();
+    render(<AppPressable onPress={onPress} />);
+
+    fireEvent(screen.getByRole('button'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('has no handler while the control is disabled', () => {
+    render(<AppPressable disabled onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button').props.onAccessibilityAction).toBeUndefined();
+  });
 });
