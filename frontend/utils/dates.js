@@ -1,4 +1,5 @@
-import { tz, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -8,6 +9,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 const LOCALE_BY_LANGUAGE = { en: enUS, es };
 const DAY_NAME_BY_DAYS_AGO = { '-1': 'tomorrow', 0: 'today', 1: 'yesterday' };
+const DAY_KEY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
@@ -17,20 +19,28 @@ export function resolveTimeZone({ timeZone, utcOffset }, now) {
   return Number.isNaN(tzOffset(timeZone, now)) ? utcOffset : timeZone;
 }
 
+/**
+ * Returns the wall-clock time of `value` in `timeZone`. It makes one Intl call, where formatting a TZDate makes about
+ * ten, and on Hermes each of them is a slow call into the platform.
+ */
+function convertToZone(value, timeZone) {
+  const date = new Date(value);
+  const [dayKey, time] = addMinutes(date, tzOffset(timeZone, date)).toISOString().split('T');
+  return { dayKey, time: time.slice(0, 'HH:mm'.length) };
+}
+
 /** Returns date formatters for `timeZone` and `language`. Each accepts an ISO string, a timestamp or a Date. */
 export function createDateFormatters({ timeZone, language, now, t }) {
-  const options = { in: tz(timeZone), locale: LOCALE_BY_LANGUAGE[language] };
-
-  const parseDate = (value) => (typeof value === 'string' ? parseISO(value, options) : value);
-  const formatPattern = (value, pattern) => format(parseDate(value), pattern, options);
-  const getDayKey = (value) => formatPattern(value, 'yyyy-MM-dd');
-  // Subtracting day keys takes fewer Intl calls than differenceInCalendarDays, and this runs for every list row.
-  const countDaysAgo = (value) => (Date.parse(getDayKey(now)) - Date.parse(getDayKey(value))) / millisecondsInDay;
+  const getDayKey = (value) => (DAY_KEY_PATTERN.test(value) ? value : convertToZone(value, timeZone).dayKey);
+  const todayKey = convertToZone(now, timeZone).dayKey;
+  const formatPattern = (value, pattern) =>
+    format(parseISO(getDayKey(value)), pattern, { locale: LOCALE_BY_LANGUAGE[language] });
+  const countDaysAgo = (value) => (Date.parse(todayKey) - Date.parse(getDayKey(value))) / millisecondsInDay;
   const countMinutes = (from, to) => Math.max(differenceInMinutes(to, from), 0);
-  const formatTime = (value) => formatPattern(value, 'HH:mm');
+  const formatTime = (value) => convertToZone(value, timeZone).time;
 
   function formatDate(value) {
-    const isCurrentYear = formatPattern(value, 'y') === formatPattern(now, 'y');
+    const isCurrentYear = formatPattern(value, 'y') === formatPattern(todayKey, 'y');
     return formatPattern(value, isCurrentYear ? 'd MMM' : 'd MMM y');
   }
 

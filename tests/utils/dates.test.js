@@ -31,6 +31,17 @@ test.each([
   expect(createFormatters('es')[formatterName](value)).toBe(expectedSpanish);
 });
 
+test.each([
+  ['America/New_York', '2027-03-14T06:59:00Z', '01:59'],
+  ['America/New_York', '2027-03-14T07:00:00Z', '03:00'],
+  ['America/St_Johns', '2027-01-10T12:00:00.123456Z', '08:30'],
+  ['+05:30', '2027-07-10T14:30:00-06:00', '02:00'],
+])('formatTime applies the offset that %s has at %s', (timeZone, value, expectedTime) => {
+  const { formatTime } = createDateFormatters({ timeZone, language: 'en', now: NOW, t: i18n.t });
+
+  expect(formatTime(value)).toBe(expectedTime);
+});
+
 test('uses the UTC offset when the device does not know the time zone', () => {
   expect(resolveTimeZone({ timeZone: 'Unknown/Zone', utcOffset: '+05:30' }, NOW)).toBe('+05:30');
 });
