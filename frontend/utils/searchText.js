@@ -1,8 +1,12 @@
 import anyAscii from 'any-ascii';
 
+// anyAscii copies one character at a time, which is too slow for every name of a large directory.
+const NON_ASCII_PATTERN = /[^ -~]+/g;
+
 /** Transliterates `text` to lower-case ASCII and removes punctuation, keeping whitespace. */
 export function normalizeSearchText(text) {
-  return anyAscii(text)
+  return text
+    .replace(NON_ASCII_PATTERN, anyAscii)
     .toLowerCase()
     .replace(/[^a-z0-9\s]/g, '');
 }

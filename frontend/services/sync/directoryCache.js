@@ -6,7 +6,7 @@ import { buildCacheKey, writeCache } from './cacheStorage';
 import { runCoalesced } from './tasks';
 
 async function storeDirectory({ gates, units, residents, etag }) {
-  await writeCache({ gates, units, residents });
+  await writeCache({ gates, units: units.map(({ id, label }) => ({ id, label })), residents });
   // The ETag is written last, so that a failed write is downloaded again.
   await writeCache({ directoryEtag: etag });
 }

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { fetchAllPages } from '@/services/api/pagination';
 import { queryClient } from '@/services/queryClient';
@@ -11,6 +11,7 @@ import { runCoalesced } from './tasks';
 const RETENTION_DAYS = 7;
 // A stored pass is an array of these fields. Omitting the names saves a third of the space.
 const STORED_FIELDS = ['id', 'unitId', 'guestName', 'validFrom', 'validTo', 'maxUses', 'uses', 'status'];
+const VALID_TO_INDEX = STORED_FIELDS.indexOf('validTo');
 const SHARD_NAMES = [...'0123456789abcdef'];
 
 function buildShardKey(shardName) {
@@ -25,22 +26,28 @@ function decodePass(row) {
   return Object.fromEntries(STORED_FIELDS.map((field, index) => [field, row[index]]));
 }
 
+function isStored(shard, pass) {
+  return JSON.stringify(shard[pass.tokenHash]) === JSON.stringify(encodePass(pass));
+}
+
 async function updateShard(key, passes, retentionStart) {
   const shard = (await readValue(key)) ?? {};
+  // Consecutive downloads overlap by a minute, so most passes of a small download are already stored.
+  if (passes.every((pass) => isStored(shard, pass))) {
+    return;
+  }
   for (const pass of passes) {
     shard[pass.tokenHash] = encodePass(pass);
   }
-  const retainedEntries = Object.entries(shard).filter(
-    ([, row]) => new Date(decodePass(row).validTo) >= retentionStart,
-  );
+  const retainedEntries = Object.entries(shard).filter(([, row]) => Date.parse(row[VALID_TO_INDEX]) >= retentionStart);
   await writeValues({ [key]: Object.fromEntries(retainedEntries) });
 }
 
 /** `syncedAt` advances only after every shard is written, so a failed write is downloaded again. */
 async function storePasses({ passes, serverTime, includedEntries }) {
+  const retentionStart = subDays(serverTime, RETENTION_DAYS).getTime();
   const shardUpdates = SHARD_NAMES.map((shardName) => {
     const shardPasses = passes.filter((pass) => pass.tokenHash.startsWith(shardName));
-    const retentionStart = subDays(serverTime, RETENTION_DAYS);
     return shardPasses.length > 0 && updateShard(buildShardKey(shardName), shardPasses, retentionStart);
   });
   await Promise.all(shardUpdates);

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { isClientError } from '@/services/api/errors';

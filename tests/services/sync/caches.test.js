@@ -43,6 +43,15 @@ describe('passes', () => {
     expect(await findCachedPass(pass.tokenHash)).toMatchObject({ status: 'revoked' });
   });
 
+  test('does not write an unchanged pass again', async () => {
+    await cachePasses([pass]);
+    AsyncStorage.multiSet.mockClear();
+
+    await cachePasses([pass]);
+
+    expect(JSON.stringify(AsyncStorage.multiSet.mock.calls)).not.toContain(pass.tokenHash);
+  });
+
   test('drops a pass that ended over 7 days ago', async () => {
     await cachePasses([pass]);
     jest.setSystemTime(new Date('2027-07-18T00:00:00Z'));
