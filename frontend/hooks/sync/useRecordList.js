@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { useDebouncedSearch } from '@/hooks/ui/useDebouncedSearch';
@@ -11,6 +12,9 @@ import { mergeById } from '@/utils/queueItems';
 import { useIsOnline } from './useIsOnline';
 import { useRecordsWithQueue } from './useRecordsWithQueue';
 
+// Every change invalidates the lists, so returning to a screen this soon needs no request otherwise.
+const STALE_TIME_MS = 60_000;
+
 function buildListQuery(resource, params) {
   const options = buildPagedQuery({ queryKey: [resource, 'list', params], path: `/${resource}`, params });
   async function fetchAndStorePage(context) {
@@ -18,7 +22,15 @@ function buildListQuery(resource, params) {
     storeFetchedRecords(resource, page.results);
     return page;
   }
-  return { ...options, queryFn: fetchAndStorePage, placeholderData: keepPreviousData };
+  return { ...options, queryFn: fetchAndStorePage, placeholderData: keepPreviousData, staleTime: STALE_TIME_MS };
+}
+
+/** Parses each record's time once, instead of in every comparison. */
+function sortNewestFirst(resource, records) {
+  return records
+    .map((record) => ({ record, time: RESOURCES[resource].getCreationTime(record) }))
+    .sort((first, second) => second.time - first.time)
+    .map(({ record }) => record);
 }
 
 /**
@@ -34,7 +46,8 @@ export function useRecordList({ resource, params, matchesRecord }) {
   const isOnline = useIsOnline();
   const searchText = params.q ?? '';
   const q = useDebouncedSearch(searchText);
-  const query = useInfiniteQuery(buildListQuery(resource, { ...params, q }));
+  // A refetch requests every loaded page, so a list that nobody sees postpones it until its screen has the focus.
+  const query = useInfiniteQuery({ ...buildListQuery(resource, { ...params, q }), enabled: useIsFocused() });
   const cachedRecords = useCacheStore((state) => state[resource]);
 
   const serverRecords = query.data?.pages.flatMap((page) => page.results) ?? [];
@@ -44,10 +57,9 @@ export function useRecordList({ resource, params, matchesRecord }) {
   // Until the server answers the current `params`, the previous rows stay and are filtered on the device.
   const isCurrent = query.data !== undefined && !query.isPlaceholderData && q === searchText.trim();
   const listedRecords = new Set(isCurrent ? serverRecords : []);
-  const { getCreationTime } = RESOURCES[resource];
-  const records = useRecordsWithQueue(resource, mergeById(serverRecords, localRecords))
-    .filter((record) => listedRecords.has(record) || matchesRecord(record))
-    .sort((first, second) => getCreationTime(second) - getCreationTime(first));
+  const knownRecords = useRecordsWithQueue(resource, mergeById(serverRecords, localRecords));
+  const matchingRecords = knownRecords.filter((record) => listedRecords.has(record) || matchesRecord(record));
+  const records = sortNewestFirst(resource, matchingRecords);
   const hasData = isCurrent || records.length > 0;
 
   return {

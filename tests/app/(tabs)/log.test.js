@@ -5,6 +5,7 @@ import { buildClosedVisit, buildVisit } from '@tests/support/builders/visits';
 import { chooseOption, pressButton, typeText } from '@tests/support/interactions';
 import { buildPage, getRequestedParams, mockApi } from '@tests/support/mockApi';
 import { advanceTime, renderApp } from '@tests/support/renderApp';
+import { fakeSocket } from '@tests/support/socket';
 
 // 23:45 on 10 July in the complex's time zone.
 const NOW = '2027-07-11T05:45:00Z';
@@ -50,6 +51,26 @@ test('puts one heading above each day', async () => {
   await renderLog();
 
   expect(await screen.findAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
+});
+
+describe('when a visit changes while another tab is open', () => {
+  beforeEach(async () => {
+    await renderLog();
+    await pressButton('Home', 'tab');
+    mockApi.resetHistory();
+    mockApi.onGet('/visits').reply(200, buildPage([buildVisit({ name: 'Nora Castillo' })]));
+    await fakeSocket.receive('data:changed', { resource: 'visits' });
+  });
+
+  test('requests no page', () => {
+    expect(getRequestedParams('/visits')).toEqual([]);
+  });
+
+  test('shows the change on return', async () => {
+    await pressButton('Log', 'tab');
+
+    expect(await screen.findByText('Nora Castillo')).toBeOnTheScreen();
+  });
 });
 
 test('searches once the guard stops typing', async () => {

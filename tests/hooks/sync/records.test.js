@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useRecord } from '@/hooks/sync/useRecord';
@@ -48,8 +49,16 @@ function useOpenVisits() {
   return useRecordList({ resource: 'visits', params: { active: true }, matchesRecord: isOpen }).records;
 }
 
+function ScreenProviders({ children }) {
+  return (
+    <NavigationContainer>
+      <DataProviders>{children}</DataProviders>
+    </NavigationContainer>
+  );
+}
+
 async function renderDataHook(useHook) {
-  const rendering = renderHook(useHook, { wrapper: DataProviders });
+  const rendering = renderHook(useHook, { wrapper: ScreenProviders });
   await advanceTime(0);
   return rendering;
 }
