@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,12 +12,14 @@ import { submitRecord } from '@/services/sync/submission';
  * `submitDraft({ type, body, photos })` saves the record once: after it succeeds, further calls return the same result.
  * `resetDraft(values)` starts the next record, with a new id and `values` over the defaults.
  */
-export function useDraftForm({ name, defaultValues, ...formOptions }) {
+export function useDraftForm({ name, defaultValues }) {
   const [restoredDraft, setRestoredDraft] = useState(() => getDraft(name));
   const [initialRecordId] = useState(() => restoredDraft?.recordId ?? randomUUID());
-  const form = useForm({ ...formOptions, defaultValues: { ...defaultValues, ...restoredDraft?.values } });
+  const form = useForm({ defaultValues: { ...defaultValues, ...restoredDraft?.values } });
   const recordIdRef = useRef(initialRecordId);
   const submissionRef = useRef(null);
+  // A pending mutation holds back the reload of an update.
+  const { mutateAsync: saveRecord } = useMutation({ mutationFn: submitRecord, gcTime: 0 });
 
   useEffect(() => {
     function handleChange({ values }) {
@@ -31,7 +34,7 @@ export function useDraftForm({ name, defaultValues, ...formOptions }) {
   function submitDraft({ type, body, photos }) {
     if (!submissionRef.current) {
       const request = { type, body: { ...body, id: recordIdRef.current }, photos, draftName: name };
-      submissionRef.current = submitRecord(request).catch((error) => {
+      submissionRef.current = saveRecord(request).catch((error) => {
         submissionRef.current = null;
         throw error;
       });
@@ -40,10 +43,11 @@ export function useDraftForm({ name, defaultValues, ...formOptions }) {
   }
 
   function resetDraft(values) {
+    form.reset({ ...defaultValues, ...values });
+    // After a slow save, the draft can belong to a form that opened meanwhile.
+    if (getDraft(name)?.recordId === recordIdRef.current) deleteDraft(name);
     recordIdRef.current = randomUUID();
     submissionRef.current = null;
-    form.reset({ ...defaultValues, ...values });
-    deleteDraft(name);
     setRestoredDraft(undefined);
   }
 

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/contexts/ToastContext';
 import { useDraftForm } from '@/hooks/sync/useDraftForm';
-import { getFieldErrors } from '@/services/api/errors';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { getErrorMessage, getFieldErrors } from '@/services/api/errors';
 import { playFeedback } from '@/services/feedback';
 import { goBack, returnToScanner } from '@/services/navigation';
+import { setScan } from '@/stores/scanStore';
+import { setFieldErrors } from '@/utils/formErrors';
 import { getPhotoTypes } from '@/utils/photoRules';
 import { buildEntryBody } from '@/utils/visits';
 
@@ -14,9 +17,10 @@ import { buildEntryBody } from '@/utils/visits';
 export function useEntryForm({ personType = 'visitor', name = '', unitId = null, residentId = null, passId = null }) {
   const { t } = useTranslation('access');
   const navigation = useNavigation();
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   const [saveError, setSaveError] = useState(null);
   const scannedId = passId ?? residentId;
+  const closeScreen = useCloseScreen(scannedId ? returnToScanner : goBack);
   const { form, isRestored, submitDraft, resetDraft } = useDraftForm({
     name: scannedId ? `access:${scannedId}` : 'access',
     defaultValues: { personType, name, unitId, residentId, passId, company: '', plate: '', note: '', photos: {} },
@@ -24,24 +28,25 @@ export function useEntryForm({ personType = 'visitor', name = '', unitId = null,
 
   function handleSuccess(visit) {
     showSuccess(t(visit.syncState === 'pending' ? 'form.queued' : 'form.saved', { name: visit.name }));
-    // The guard can leave the form while a slow request is pending.
-    if (!navigation.isFocused()) return;
-    if (scannedId) returnToScanner();
-    else goBack();
+    closeScreen();
   }
 
   function handleError(error) {
     playFeedback('refused');
     const { photoKeys, ...fieldErrors } = getFieldErrors(error);
-    const visibleErrors = Object.entries({ ...fieldErrors, photos: photoKeys }).filter(
-      ([fieldName, message]) => message && fieldName in form.getValues() && fieldName !== 'passId',
-    );
-    visibleErrors.forEach(([fieldName, message]) => form.setError(fieldName, { message }));
-    if (visibleErrors.length === 0) setSaveError(error);
+    // `passId` has no visible field, so its error goes to the banner.
+    const hasFieldErrors = setFieldErrors(form, { ...fieldErrors, photos: photoKeys, passId: undefined });
+    if (!hasFieldErrors) setSaveError(error);
+    // The guard can leave the form while a slow request is pending.
+    if (!navigation.isFocused()) {
+      showError(t('form.notSavedFor', { name: form.getValues('name'), reason: getErrorMessage(error) }));
+    }
   }
 
   function saveEntry(values) {
     setSaveError(null);
+    // Scan Result lies under this form, and Back must not offer the same entry again.
+    setScan(null);
     const photos = Object.fromEntries(getPhotoTypes(values.personType).map((type) => [type, values.photos[type]]));
     return submitDraft({ type: 'createVisit', body: buildEntryBody(values), photos }).then(handleSuccess, handleError);
   }

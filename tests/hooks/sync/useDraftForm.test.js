@@ -5,6 +5,7 @@ import { flushDrafts, getDraft } from '@/services/sync/drafts';
 import { getPostedBodies } from '@tests/support/mockApi';
 import { restartDataLayer, startDataLayer } from '@tests/support/sync/dataLayer';
 import { startFakeServer } from '@tests/support/sync/fakeServer';
+import { DataProviders } from '@tests/support/sync/render';
 
 let server;
 
@@ -14,8 +15,9 @@ beforeEach(async () => {
 });
 
 function renderForm() {
-  const { result, unmount } = renderHook(() =>
-    useDraftForm({ name: 'access', defaultValues: { name: '', plate: '' } }),
+  const { result, unmount } = renderHook(
+    () => useDraftForm({ name: 'access', defaultValues: { name: '', plate: '' } }),
+    { wrapper: DataProviders },
   );
   return {
     result,
