@@ -96,13 +96,11 @@ describe('validation', () => {
   });
 
   test("shows the server's message at its field and keeps the text", async () => {
-    mockApi
-      .onPost('/visits')
-      .reply(400, {
-        code: 'validation_error',
-        message: 'Check the form.',
-        fields: { note: ['Null characters are not allowed.'] },
-      });
+    mockApi.onPost('/visits').reply(400, {
+      code: 'validation_error',
+      message: 'Check the form.',
+      fields: { note: ['Null characters are not allowed.'] },
+    });
     await renderApp({ url: PASS_FORM_URL });
     await typeText('Note', 'Blue van');
 
@@ -202,4 +200,12 @@ test('opens Call with the chosen unit', async () => {
   await pressButton('Call resident');
 
   expect(app.getPathnameWithParams()).toBe('/call?unitId=unit-a101');
+});
+
+test('opens Call without a unit before one is chosen', async () => {
+  const app = await renderApp({ url: '/access-form' });
+
+  await pressButton('Call resident');
+
+  expect(app.getPathnameWithParams()).toBe('/call');
 });

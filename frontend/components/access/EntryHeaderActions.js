@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import IconButton from '@/components/ui/IconButton';
+import CallButton from '@/components/calls/CallButton';
 import StatusPill from '@/components/ui/StatusPill';
 import { useFeatures } from '@/hooks/ui/useFeatures';
 
@@ -11,16 +10,12 @@ export default function EntryHeaderActions({ control, passErrorCode }) {
   const { hasCalls } = useFeatures();
   const [unitId, passId] = useWatch({ control, name: ['unitId', 'passId'] });
 
-  function handleCall() {
-    router.navigate({ pathname: '/call', params: unitId ? { unitId } : {} });
-  }
-
   return (
     <>
       {Boolean(passId) && (
         <StatusPill tone={passErrorCode ? 'danger' : 'success'} label={t(`passStates.${passErrorCode ?? 'valid'}`)} />
       )}
-      {hasCalls && <IconButton variant="tinted" tone="calls" icon="call" label={t('callUnit')} onPress={handleCall} />}
+      {hasCalls && <CallButton iconOnly label={t('callUnit')} unitId={unitId} />}
     </>
   );
 }

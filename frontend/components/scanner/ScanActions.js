@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import CallButton from '@/components/calls/CallButton';
 import Button from '@/components/ui/Button';
 import Row from '@/components/ui/Row';
 import { useFeatures } from '@/hooks/ui/useFeatures';
@@ -50,15 +51,7 @@ export default function ScanActions({ result }) {
           )}
         </Row>
       )}
-      {canCallHost && (
-        <Button
-          variant="tinted"
-          tone="calls"
-          icon="call"
-          label={t('actions.callHost')}
-          onPress={() => router.navigate({ pathname: '/call', params: { unitId: result.pass.unitId } })}
-        />
-      )}
+      {canCallHost && <CallButton label={t('actions.callHost')} unitId={result.pass.unitId} />}
       {!canHandOver && (
         <Button variant="outline" icon="scan-outline" label={t('actions.scanAnother')} onPress={returnToScanner} />
       )}

@@ -8,7 +8,6 @@ import Avatar from './Avatar';
 import Card from './Card';
 import CheckMark from './CheckMark';
 import Column from './Column';
-import Icon from './Icon';
 import IconTile from './IconTile';
 import Row from './Row';
 
@@ -23,7 +22,6 @@ export default function ListRow({
   meta,
   trailing,
   action,
-  chevron,
   selected,
   checked,
   style,
@@ -62,7 +60,6 @@ export default function ListRow({
           )}
         </Column>
         {checked !== undefined && <CheckMark checked={checked} />}
-        {chevron && <Icon name="chevron-forward" color="textSecondary" />}
       </Content>
       {action && <View style={styles.action}>{action}</View>}
     </Card>

@@ -1,22 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorMessage } from '@/services/api/errors';
 import { playFeedback } from '@/services/feedback';
-import { lookUpToken } from '@/services/sync/tokenLookup';
 import { setScan } from '@/stores/scanStore';
 import { isAcceptedState } from '@/utils/scanActions';
-import { isWellFormedToken } from '@/utils/tokens';
 
-function fetchScanResult(token) {
-  return isWellFormedToken(token) ? lookUpToken(token) : { state: 'unknown' };
-}
+import { useTokenLookup } from './useTokenLookup';
 
 /** Returns `lookUpScan(token)`, which opens Scan Result. Of overlapping lookups, only the latest is shown. */
 export function useScanLookup() {
   const { showError, hideToast } = useToast();
-  const { mutate, isPending } = useMutation({ mutationFn: fetchScanResult, gcTime: 0 });
+  const { mutate, isPending } = useTokenLookup();
 
   function handleSuccess(result, token) {
     // The previous entry's green toast must not sit above a refusal.
