@@ -55,6 +55,7 @@ test('puts one heading above each day', async () => {
 
 describe('when a visit changes while another tab is open', () => {
   beforeEach(async () => {
+    mockApi.onGet('/visits').reply(200, buildPage([]));
     await renderLog();
     await pressButton('Home', 'tab');
     mockApi.resetHistory();
