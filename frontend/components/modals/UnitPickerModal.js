@@ -5,6 +5,7 @@ import ListRow from '@/components/ui/ListRow';
 import QueryList from '@/components/ui/QueryList';
 import SearchField from '@/components/ui/SearchField';
 import { useDirectory } from '@/hooks/directory/useDirectory';
+import { useSheetAutoFocus } from '@/hooks/ui/useSheetAutoFocus';
 import { buildUnitIndex, findSoleResidentId, searchUnits } from '@/utils/unitSearch';
 
 import SheetModal from './SheetModal';
@@ -13,6 +14,7 @@ function UnitSearch({ value, onSelect }) {
   const { t } = useTranslation();
   const directoryQuery = useDirectory();
   const { units, residents } = directoryQuery;
+  const autoFocusProps = useSheetAutoFocus();
   const listRef = useRef(null);
   // Not deferred: FlashList changes its layouts while rendering, and throws if that render is interrupted.
   const [query, setQuery] = useState('');
@@ -39,7 +41,12 @@ function UnitSearch({ value, onSelect }) {
 
   return (
     <>
-      <SearchField autoFocus value={query} onChange={handleQueryChange} placeholder={t('units.searchPlaceholder')} />
+      <SearchField
+        {...autoFocusProps}
+        value={query}
+        onChange={handleQueryChange}
+        placeholder={t('units.searchPlaceholder')}
+      />
       <QueryList
         ref={listRef}
         query={directoryQuery}

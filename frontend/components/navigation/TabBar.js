@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import styles from '@/styles/components/navigation/TabBar.styles';
 import { SPACING } from '@/styles/theme';
@@ -19,6 +19,12 @@ const APPEARANCE_BY_ROUTE = {
 export default function TabBar({ state, descriptors, navigation, insets, vertical }) {
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
 
+  function openTab(routeName) {
+    // Android keeps an open keyboard on screen when the reader field takes the focus.
+    Keyboard.dismiss();
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       style={[vertical ? styles.railMargin : styles.barMargin, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
@@ -32,7 +38,7 @@ export default function TabBar({ state, descriptors, navigation, insets, vertica
             label={descriptors[route.key].options.title}
             unreadCount={descriptors[route.key].options.tabBarBadge}
             selected={index === state.index}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => openTab(route.name)}
           />
         ))}
       </View>
