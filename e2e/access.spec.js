@@ -1,7 +1,7 @@
 const {
-  createApiClient,
   demo,
   expect,
+  fetchRecords,
   openTab,
   runServerCode,
   scanWithReader,
@@ -12,12 +12,6 @@ const {
 const { fillVisitor } = require('./support/access');
 const { takePhoto } = require('./support/photos');
 
-async function findVisits(searchText) {
-  const apiClient = await createApiClient();
-  const response = await apiClient.get('/visits', { params: { q: searchText } });
-  return (await response.json()).results;
-}
-
 test.beforeEach(({ page }) => signIn(page));
 
 test('acceptance check 2: an entry spends a one-use pass', async ({ page }) => {
@@ -26,7 +20,7 @@ test('acceptance check 2: an entry spends a one-use pass', async ({ page }) => {
   await page.getByRole('button', { name: 'Save entry' }).click();
   await expect(page.getByText('Entry logged for Camila Torres')).toBeVisible();
 
-  expect(await findVisits('Camila Torres')).toMatchObject([{ status: 'open' }]);
+  expect(await fetchRecords('/visits', { q: 'Camila Torres' })).toMatchObject([{ status: 'open' }]);
   expect(await runServerCode(`print(Pass.objects.get(token="${demo.tokens.singleUse}").status)`)).toBe('used');
   await expect(page.getByText('Entry logged for Camila Torres')).toBeHidden();
   await scanWithReader(page, demo.tokens.singleUse);
@@ -39,7 +33,7 @@ test('acceptance check 4: a plate without its photo blocks Save', async ({ page 
   await page.getByRole('button', { name: 'Save entry' }).click();
 
   await expect(page.getByText('Plate photo required')).toBeVisible();
-  expect(await findVisits('JKL4821')).toEqual([]);
+  expect(await fetchRecords('/visits', { q: 'JKL4821' })).toEqual([]);
 });
 
 test('acceptance check 5: Exit closes the visit and drops it from the active Log', async ({ page }) => {
@@ -48,7 +42,9 @@ test('acceptance check 5: Exit closes the visit and drops it from the active Log
   await page.getByRole('button', { name: 'Exit: Hannah Lee' }).click();
 
   await expect(page.getByText('Exit logged for Hannah Lee')).toBeVisible();
-  expect(await findVisits('Hannah Lee')).toMatchObject([{ status: 'closed', exitAt: expect.any(String) }]);
+  expect(await fetchRecords('/visits', { q: 'Hannah Lee' })).toMatchObject([
+    { status: 'closed', exitAt: expect.any(String) },
+  ]);
   await openTab(page, 'Log');
   await expect(page.getByRole('button', { name: /Hannah Lee.*Left/ })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Active only' }).click();

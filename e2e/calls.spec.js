@@ -1,13 +1,7 @@
-const { createApiClient, demo, expect, signIn, test } = require('./support');
+const { createApiClient, demo, expect, getButton, pressButton, signIn, test, waitForMail } = require('./support');
 const { fillVisitor } = require('./support/access');
-const {
-  countReceivedAudioPackets,
-  getButton,
-  openCallScreen,
-  stubWhatsApp,
-  trackPeerConnections,
-} = require('./support/calls');
-const { openPortal, waitForMail } = require('./support/portal');
+const { countReceivedAudioPackets, openCallScreen, stubWhatsApp, trackPeerConnections } = require('./support/calls');
+const { openPortal } = require('./support/portal');
 
 // Every demo resident's number is +1 202 555 01xx.
 const DEMO_NUMBER_PATTERN = /202\W{0,2}555\W?01\d\d/;
@@ -23,7 +17,7 @@ async function expectLatestCall(expectedFields) {
 async function ringPortal(page, context) {
   const portalPage = await openPortal(context);
   await openCallScreen(page);
-  await getButton(page, 'App').click();
+  await pressButton(page, 'App');
   await expect(page.getByText('Ringing…')).toBeVisible();
   return portalPage;
 }
@@ -39,8 +33,8 @@ test('a plan with WhatsApp only shows that button, and no number anywhere', asyn
   await expect(page.getByRole('button', { name: /^(App|WhatsApp|Phone)$/ })).toHaveText([/WhatsApp/]);
 
   const whatsAppRequest = context.waitForEvent('request', (request) => request.isNavigationRequest());
-  await getButton(page, 'WhatsApp').click();
-  await getButton(page, 'Answered').click();
+  await pressButton(page, 'WhatsApp');
+  await pressButton(page, 'Answered');
 
   await expect(getButton(page, 'Done')).toBeVisible();
   expect((await whatsAppRequest).url()).toBe('https://wa.me/renata.silva');
@@ -54,19 +48,19 @@ test('an app call carries audio both ways', async ({ page, context }) => {
   await trackPeerConnections(context);
   const portalPage = await ringPortal(page, context);
 
-  await getButton(portalPage, 'Answer').click();
+  await pressButton(portalPage, 'Answer');
 
   await expect(page.getByText('In call')).toBeVisible();
   await expect.poll(() => countReceivedAudioPackets(page)).toBeGreaterThan(20);
   await expect.poll(() => countReceivedAudioPackets(portalPage)).toBeGreaterThan(20);
-  await getButton(page, 'End').click();
+  await pressButton(page, 'End');
   await expect(portalPage.getByText('Call ended')).toBeVisible();
   await expectLatestCall({ channel: 'app', outcome: 'answered' });
 });
 
 test('closing the portal ends the call for the guard', async ({ page, context }) => {
   const portalPage = await ringPortal(page, context);
-  await getButton(portalPage, 'Answer').click();
+  await pressButton(portalPage, 'Answer');
   await expect(page.getByText('In call')).toBeVisible();
 
   await portalPage.close();
@@ -86,7 +80,7 @@ test('a reloaded portal page rings again', async ({ page, context }) => {
 test('a declined app call is logged', async ({ page, context }) => {
   const portalPage = await ringPortal(page, context);
 
-  await getButton(portalPage, 'Decline').click();
+  await pressButton(portalPage, 'Decline');
 
   await expect(page.getByText('The resident declined the call.')).toBeVisible();
   await expectLatestCall({ outcome: 'no_answer', endReason: 'declined' });
@@ -106,11 +100,11 @@ test('an unanswered app call is logged and mailed, and the other channels are of
 test('a phone call rings the gate, then connects the resident', async ({ page }) => {
   await openCallScreen(page);
 
-  await getButton(page, 'Phone').click();
+  await pressButton(page, 'Phone');
 
   await expect(page.getByText('Pick up the gate phone')).toBeVisible();
   await expect(page.getByText('In call')).toBeVisible();
-  await getButton(page, 'End').click();
+  await pressButton(page, 'End');
   await expectLatestCall({ residentName: 'Ana Ruiz', channel: 'phone', outcome: 'answered' });
 });
 
@@ -118,7 +112,7 @@ test('a busy phone is logged as no answer', async ({ page }) => {
   await openCallScreen(page, { unitLabel: 'C-110' });
   await page.getByRole('radio', { name: /^Sofía Herrera/ }).click();
 
-  await getButton(page, 'Phone').click();
+  await pressButton(page, 'Phone');
 
   await expect(page.getByText('The resident is on another call.')).toBeVisible();
   await expectLatestCall({ outcome: 'no_answer', endReason: 'busy' });
@@ -130,9 +124,9 @@ test('a call from the Access Form returns to the unsaved form', async ({ page, c
   await fillVisitor(page, { name: 'Nora Castillo' });
 
   await page.getByRole('button', { name: /^Call/ }).click();
-  await getButton(page, 'WhatsApp').click();
-  await getButton(page, 'Answered').click();
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'WhatsApp');
+  await pressButton(page, 'Answered');
+  await pressButton(page, 'Done');
 
   await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Nora Castillo');
 });

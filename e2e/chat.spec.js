@@ -1,7 +1,9 @@
 const { demo, expect, openTab, runServerCode, signIn, test, VIEWPORTS } = require('./support');
+const { openThread, submitMessage } = require('./support/chat');
+const { interceptNetwork } = require('./support/network');
 const { pressShutter } = require('./support/photos');
 const { getPortalMessage, openPortal, openPortalPage, sendPortalMessage } = require('./support/portal');
-const { interceptLink, LIVE_TIMEOUT, openThread, sendGateMessage } = require('./support/realtime');
+const { LIVE_TIMEOUT } = require('./support/realtime');
 
 test("a resident's message shows the Home banner and badge, and opening the thread clears them", async ({
   context,
@@ -47,7 +49,7 @@ test("a guard's photo message reaches the portal and is then marked as read", as
   await pressShutter(page);
   await expect(page.getByText('Photo attached')).toBeVisible();
 
-  await sendGateMessage(page, 'Is this your plumber?');
+  await submitMessage(page, 'Is this your plumber?');
   await expect(page.getByText(/· Sent$/)).toBeVisible();
   await openPortalPage(portalPage, 'chat/');
 
@@ -57,14 +59,14 @@ test("a guard's photo message reaches the portal and is then marked as read", as
 });
 
 test('a message whose ack is lost is sent again and stored once', async ({ page }) => {
-  const link = await interceptLink(page);
+  const proxy = await interceptNetwork(page);
   await signIn(page);
   await openThread(page, 'A-207');
   const replyFrames = [];
   // The first attempt is answered by an ack and by a message:new event.
-  link.dropsFrame = (frame) => frame.includes('You are welcome') && replyFrames.push(frame) <= 2;
+  proxy.dropsFrame = (frame) => frame.includes('You are welcome') && replyFrames.push(frame) <= 2;
 
-  await sendGateMessage(page, 'You are welcome');
+  await submitMessage(page, 'You are welcome');
 
   await expect.poll(() => replyFrames).toHaveLength(3);
   await expect(page.getByText(/· Sent$/)).toBeVisible();

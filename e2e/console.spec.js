@@ -1,6 +1,6 @@
 const fs = require('node:fs/promises');
 
-const { test, expect, demo, scanWithReader, signIn, submitCredentials } = require('./support');
+const { demo, expect, scanWithReader, signIn, submitCredentials, test } = require('./support');
 const {
   chooseRoster,
   CONSOLE_URL,

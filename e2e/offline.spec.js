@@ -3,7 +3,9 @@ const {
   createApiClient,
   demo,
   expect,
+  fetchRecords,
   openTab,
+  pressButton,
   runServerCode,
   scanWithReader,
   signIn,
@@ -16,15 +18,6 @@ const { takePhoto } = require('./support/photos');
 const VISITOR_NAME = 'Olivia Quintero';
 
 test.beforeEach(({ page }) => signInAndFillCaches(page));
-
-async function searchRecords(path, q) {
-  const response = await (await createApiClient()).get(path, { params: { q } });
-  return (await response.json()).results;
-}
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function saveVisitor(page) {
   await fillVisitor(page, { name: VISITOR_NAME });
@@ -53,7 +46,7 @@ test('a visit registered offline is counted in the banner, then syncs into the L
 
   await expect(page.getByText(/waiting to sync/)).toBeHidden();
   await expect(logRow).not.toContainText('Not synced');
-  expect(await searchRecords('/visits', VISITOR_NAME)).toMatchObject([{ status: 'open', conflictCodes: [] }]);
+  expect(await fetchRecords('/visits', { q: VISITOR_NAME })).toMatchObject([{ status: 'open', conflictCodes: [] }]);
 });
 
 test('a queued visit and its photo survive a restart while offline', async ({ page }) => {
@@ -68,7 +61,7 @@ test('a queued visit and its photo survive a restart while offline', async ({ pa
   await reconnectApi(page);
 
   await expect
-    .poll(() => searchRecords('/visits', VISITOR_NAME))
+    .poll(() => fetchRecords('/visits', { q: VISITOR_NAME }))
     .toMatchObject([{ photoKeys: { plate: expect.any(String) }, missingPhotos: [], conflictCodes: [] }]);
 });
 
@@ -81,7 +74,7 @@ test('an entry and its exit, both offline, become one closed visit', async ({ pa
   await expect(page.getByText('Offline · 2 waiting to sync')).toBeVisible();
   await reconnectApi(page);
 
-  expect(await searchRecords('/visits', VISITOR_NAME)).toMatchObject([{ status: 'closed' }]);
+  expect(await fetchRecords('/visits', { q: VISITOR_NAME })).toMatchObject([{ status: 'closed' }]);
 });
 
 test('a parcel received offline is listed, then syncs with its photo', async ({ page }) => {
@@ -100,7 +93,7 @@ test('a parcel received offline is listed, then syncs with its photo', async ({ 
   await reconnectApi(page);
 
   await expect
-    .poll(() => searchRecords('/parcels', 'OFFLINE4471'))
+    .poll(() => fetchRecords('/parcels', { q: 'OFFLINE4471' }))
     .toMatchObject([{ status: 'pending', photoKey: expect.any(String), missingPhotos: [] }]);
 });
 
@@ -167,6 +160,6 @@ test("the next guard sends an unsent visit under its author's name", async ({ pa
   await signIn(page, demo.emails.senior);
 
   await expect
-    .poll(() => searchRecords('/visits', VISITOR_NAME))
+    .poll(() => fetchRecords('/visits', { q: VISITOR_NAME }))
     .toMatchObject([{ entryStaffName: 'Diego Ramos', entryGateName: 'North Gate', conflictCodes: [] }]);
 });

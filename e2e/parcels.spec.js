@@ -1,8 +1,8 @@
 const {
-  API_URL,
-  createApiClient,
+  chooseUnit,
   demo,
   expect,
+  fetchRecords,
   openTab,
   readMails,
   runManagementCommand,
@@ -12,17 +12,12 @@ const {
   test,
   VIEWPORTS,
 } = require('./support');
-const { chooseUnit, openParcel } = require('./support/parcels');
+const { disconnectApi } = require('./support/offline');
+const { openParcel } = require('./support/parcels');
 const { takePhoto } = require('./support/photos');
 
 const A101_TRACKING = 'TBA300412978';
 const COURIER_PASSWORD = 'tulipanazul';
-
-async function fetchParcels(params) {
-  const apiClient = await createApiClient();
-  const response = await apiClient.get('/parcels', { params });
-  return (await response.json()).results;
-}
 
 /** Returns an array that collects everything that `page` sends over HTTP and WebSocket. */
 function recordTraffic(page) {
@@ -58,7 +53,9 @@ test('a courier password is recorded as used, and is in no request, device stora
   await page.getByRole('button', { name: 'Save and notify' }).click();
 
   await expect(page.getByRole('button', { name: 'Pending parcels: 1' })).toBeVisible();
-  await expect.poll(fetchParcels).toMatchObject([{ unitLabel: 'A-101', status: 'pending', courierPasswordUsed: true }]);
+  await expect
+    .poll(() => fetchRecords('/parcels'))
+    .toMatchObject([{ unitLabel: 'A-101', status: 'pending', courierPasswordUsed: true }]);
   const databaseRows = await runManagementCommand('dumpdata');
   for (const content of [JSON.stringify(traffic), storageWithDraft, await readDeviceStorage(page), databaseRows]) {
     expect(content).toContain('LOCAL-77');
@@ -99,7 +96,7 @@ test('an offline intake syncs with its photo after reconnecting', async ({ page 
   await signIn(page);
   await page.getByRole('button', { name: 'Receive Parcel' }).click();
   await fillIntake(page, { label: 'LOCAL-77', recipient: 'B-202' });
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectApi(page);
   await takePhoto(page, 'Package photo');
   await page.getByRole('button', { name: 'Save and notify' }).click();
   await openTab(page, 'Parcels');
@@ -108,7 +105,7 @@ test('an offline intake syncs with its photo after reconnecting', async ({ page 
   await page.unrouteAll();
 
   await expect
-    .poll(() => fetchParcels({ q: 'LOCAL-77' }), { timeout: 30_000 })
+    .poll(() => fetchRecords('/parcels', { q: 'LOCAL-77' }), { timeout: 30_000 })
     .toMatchObject([{ photoKey: expect.any(String), missingPhotos: [], conflictCodes: [] }]);
   await expect(page.getByRole('button', { name: 'LOCAL-77' })).not.toContainText(/Not synced|Photo missing/);
 });
@@ -121,7 +118,7 @@ test("the QR of another unit's resident is refused, and the parcel stays pending
   await scanWithReader(page, demo.tokens.residentB202);
 
   await expect(page.getByText('QR does not match this unit')).toBeVisible();
-  expect(await fetchParcels({ q: A101_TRACKING })).toMatchObject([{ status: 'pending' }]);
+  expect(await fetchRecords('/parcels', { q: A101_TRACKING })).toMatchObject([{ status: 'pending' }]);
 });
 
 test('a handover takes one scan and two taps, and the scanner is ready for the next resident', async ({ page }) => {
@@ -132,7 +129,7 @@ test('a handover takes one scan and two taps, and the scanner is ready for the n
   await page.getByRole('button', { name: 'Hand over 4 packages' }).click();
 
   await expect(page.getByRole('button', { name: 'Pending parcels: 6' })).toBeVisible();
-  expect(await fetchParcels({ q: A101_TRACKING })).toMatchObject([
+  expect(await fetchRecords('/parcels', { q: A101_TRACKING })).toMatchObject([
     { status: 'delivered', collectedByName: 'Ana Ruiz' },
   ]);
   await scanWithReader(page, demo.tokens.residentB202);
@@ -160,7 +157,7 @@ test("an admin's reassignment adds a history entry, beside the updated list on a
 
   await expect(page.getByRole('listitem').last()).toContainText(/Reassigned to B-202.*Wrong tower on the label/);
   await expect(page.getByRole('button', { name: A101_TRACKING })).toContainText('B-202 · Priya Nair');
-  expect(await fetchParcels({ q: A101_TRACKING })).toMatchObject([
+  expect(await fetchRecords('/parcels', { q: A101_TRACKING })).toMatchObject([
     { status: 'pending', history: [{ fromUnitLabel: 'A-101' }] },
   ]);
 });

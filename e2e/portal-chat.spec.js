@@ -1,15 +1,10 @@
 const { expect, runServerCode, test } = require('./support');
-const {
-  getPortalMessage,
-  interceptSocket,
-  openPortal,
-  openPortalPage,
-  sendGateMessages,
-  submitPortalMessage,
-} = require('./support/portal');
+const { submitMessage } = require('./support/chat');
+const { interceptSockets } = require('./support/network');
+const { getPortalMessage, openPortal, openPortalPage, sendGateMessages } = require('./support/portal');
 
 async function openChat(context) {
-  const socketProxy = await interceptSocket(context);
+  const socketProxy = await interceptSockets(context);
   const page = await openPortal(context);
   await openPortalPage(page, 'chat/');
   return { page, socketProxy };
@@ -28,12 +23,12 @@ test('shows a message of the gate on the home page until the chat is opened', as
 
 test('stores one message when its acknowledgement is lost and the resident retries', async ({ context }) => {
   const { page, socketProxy } = await openChat(context);
-  socketProxy.droppedFramePattern = /Leave it at the gate/;
+  socketProxy.dropsFrame = (frame) => frame.includes('Leave it at the gate');
   await page.route('**/chat/messages/', (route) => route.abort());
-  await submitPortalMessage(page, 'Leave it at the gate');
+  await submitMessage(page, 'Leave it at the gate');
   await expect(page.getByText('Not sent')).toBeVisible();
 
-  socketProxy.droppedFramePattern = null;
+  socketProxy.dropsFrame = () => false;
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(getPortalMessage(page, 'Leave it at the gate').getByText('Sent', { exact: true })).toBeVisible();
@@ -44,7 +39,7 @@ test('offers Retry for a message that was unsent when the page closed', async ({
   const { page } = await openChat(context);
   await page.route('**/chat/messages/', (route) => route.abort());
   await runServerCode('Complex.objects.update(plan_chat=False)');
-  await submitPortalMessage(page, 'Leave it at the gate');
+  await submitMessage(page, 'Leave it at the gate');
   await expect(page.getByText('Not sent')).toBeVisible();
   await runServerCode('Complex.objects.update(plan_chat=True)');
   await page.unrouteAll();
@@ -61,7 +56,7 @@ test('shows the messages that arrived while the connection was down', async ({ c
   await expect(page.getByText('Connection needed')).toBeVisible();
   await sendGateMessages(['Your taxi is here']);
 
-  socketProxy.isReachable = true;
+  socketProxy.restore();
 
   await expect(getPortalMessage(page, 'Your taxi is here')).toBeInViewport();
   await expect(page.getByText('Connection needed')).toBeHidden();
@@ -87,7 +82,7 @@ test('sends a PNG image as a downscaled photo', async ({ context }) => {
 
   await page.getByLabel('Attach a photo').setInputFiles(file);
   await expect(page.getByText('Photo attached')).toBeVisible();
-  await submitPortalMessage(page, 'This is the van');
+  await submitMessage(page, 'This is the van');
 
   const photo = getPortalMessage(page, 'This is the van').getByRole('img');
   await expect(photo).toHaveAttribute('src', /^\/portal\/chat\/photos\//);
@@ -107,7 +102,7 @@ test('shows markup in sent and received messages as text', async ({ context }) =
   const markup = '<script>console.error(1)</script><img src=x onerror=console.error(2)>';
   const { page } = await openChat(context);
 
-  await submitPortalMessage(page, markup);
+  await submitMessage(page, markup);
   await sendGateMessages([markup]);
 
   await expect(page.getByText(markup, { exact: true })).toHaveCount(2);

@@ -1,6 +1,6 @@
 const fs = require('node:fs/promises');
 
-const { demo, expect, runServerCode, scanWithReader, signIn, test } = require('./support');
+const { demo, expect, runServerCode, scanWithReader, signIn, test, waitForMail } = require('./support');
 const {
   createPortalPass,
   decodeQrCode,
@@ -8,7 +8,6 @@ const {
   openPortalPage,
   PORTAL_URL,
   requestSignInLink,
-  waitForMail,
 } = require('./support/portal');
 
 async function readQrCode(page, name) {

@@ -1,13 +1,14 @@
 const { createApiClient, demo, expect, openTab, runServerCode, scanWithReader, signIn, test } = require('./support');
 const { fillVisitor } = require('./support/access');
+const { interceptNetwork } = require('./support/network');
 const { openPortal, sendPortalMessage } = require('./support/portal');
-const { interceptLink, LIVE_TIMEOUT, setComplexStatus } = require('./support/realtime');
+const { LIVE_TIMEOUT, setComplexStatus } = require('./support/realtime');
 
 async function signInWithSocket(page) {
-  const link = await interceptLink(page);
+  const proxy = await interceptNetwork(page);
   await signIn(page);
-  await link.waitForSocket();
-  return link;
+  await proxy.waitForSocket();
+  return proxy;
 }
 
 test('a pause shows Service Paused, and the half-filled form survives it', async ({ page }) => {
@@ -29,12 +30,12 @@ test('a pause shows Service Paused, and the half-filled form survives it', async
 });
 
 test('a record queued before a pause is sent when service resumes', async ({ page }) => {
-  const link = await signInWithSocket(page);
+  const proxy = await signInWithSocket(page);
   await fillVisitor(page, { name: 'Nadia Karim' });
-  await link.disconnect();
+  await proxy.disconnect();
   await page.getByRole('button', { name: 'Save entry' }).click();
   await setComplexStatus('paused');
-  link.restore();
+  proxy.restore();
   await expect(page.getByText('1 unsent record are kept on this device')).toBeVisible();
 
   await setComplexStatus('active');
@@ -44,7 +45,7 @@ test('a record queued before a pause is sent when service resumes', async ({ pag
 });
 
 test("a revoked pass reaches a connected device's offline list", async ({ page }) => {
-  const link = await signInWithSocket(page);
+  const proxy = await signInWithSocket(page);
   const revocationResponse = page.waitForResponse(async (response) => {
     if (!response.url().includes('/passes')) return false;
     const { results } = await response.json();
@@ -55,7 +56,7 @@ test("a revoked pass reaches a connected device's offline list", async ({ page }
 from garita.passes.services import revoke_pass
 revoke_pass(guest_pass=Pass.objects.get(token="${demo.tokens.singleUse}"))`);
   await revocationResponse;
-  await link.disconnect();
+  await proxy.disconnect();
   await scanWithReader(page, demo.tokens.singleUse);
 
   await expect(page.getByRole('heading', { name: 'Revoked' })).toBeVisible();
@@ -66,14 +67,14 @@ test('the app reconnects after a server outage, and shows the message that arriv
   context,
   page,
 }) => {
-  const link = await signInWithSocket(page);
-  await link.disconnect();
+  const proxy = await signInWithSocket(page);
+  await proxy.disconnect();
   await expect(page.getByText('Offline', { exact: true }).first()).toBeVisible();
   await sendPortalMessage(await openPortal(context), 'A taxi is coming for me');
 
-  link.restore();
+  proxy.restore();
 
-  await link.waitForSocket();
+  await proxy.waitForSocket();
   await expect(page.getByRole('tab', { name: 'Chat, 3 unread messages' })).toBeVisible();
   await expect(page.getByText('Online', { exact: true })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 const { expect, signIn, test } = require('./support');
 const { fillVisitor } = require('./support/access');
-const { setMinAppVersion } = require('./support/updates');
+const { setMinAppVersion } = require('./support/realtime');
 
 test('acceptance check 12: a raised minAppVersion reloads the app at zero, into the same form', async ({ page }) => {
   await signIn(page);

@@ -1,7 +1,7 @@
 const { captureScreen, demo, expect, openTab, scanWithReader, signIn, test } = require('../support');
 const { fillVisitor } = require('../support/access');
-const { captureListStates } = require('../support/listStates');
 const { takePhoto } = require('../support/photos');
+const { captureListStates } = require('../support/screenStates');
 
 const LONG_NAME = 'María Guadalupe de los Ángeles Fernández de Córdoba y Villaseñor Etxeberria-Goikoetxea';
 

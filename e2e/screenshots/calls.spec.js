@@ -1,12 +1,7 @@
-const { API_URL, captureScreen, expect, runServerCode, signIn, test } = require('../support');
-const { getButton, openCallScreen, stubWhatsApp } = require('../support/calls');
-const { chooseUnit } = require('../support/parcels');
+const { API_URL, chooseUnit, pressButton, runServerCode, signIn, test } = require('../support');
+const { openCallScreen, stubWhatsApp } = require('../support/calls');
 const { openPortal } = require('../support/portal');
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 30_000 });
-  await captureScreen(page, name);
-}
+const { captureWithText } = require('../support/screenStates');
 
 /** Makes the page's next request for the microphone fail. */
 function denyMicrophoneOnce(page) {
@@ -24,81 +19,81 @@ test('choosing a resident', async ({ page, context }) => {
   );
   await stubWhatsApp(context);
   await signIn(page);
-  await getButton(page, 'Call Resident').click();
-  await captureWithText(page, 'Leila Haddad', 'call-recent');
+  await pressButton(page, 'Call Resident');
+  await captureWithText(page, 'call-recent', 'Leila Haddad');
   await chooseUnit(page, 'A-101');
-  await captureWithText(page, /Answered \w+ at/, 'call-setup');
+  await captureWithText(page, 'call-setup', /Answered \w+ at/);
   await denyMicrophoneOnce(page);
-  await getButton(page, 'App').click();
-  await captureWithText(page, 'Microphone is off', 'call-microphone-denied');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'App');
+  await captureWithText(page, 'call-microphone-denied', 'Microphone is off');
+  await pressButton(page, 'Cancel');
   await page.getByRole('radio', { name: /^Luis Ruiz/ }).click();
-  await captureWithText(page, 'no username on file', 'call-channels-unavailable');
+  await captureWithText(page, 'call-channels-unavailable', 'no username on file');
   await chooseUnit(page, 'C-209');
-  await captureWithText(page, 'No contact on file', 'call-no-contact');
+  await captureWithText(page, 'call-no-contact', 'No contact on file');
   await chooseUnit(page, 'C-312');
-  await captureWithText(page, 'Nobody is registered', 'call-no-residents');
+  await captureWithText(page, 'call-no-residents', 'Nobody is registered');
   await chooseUnit(page, 'B-202');
-  await getButton(page, 'WhatsApp').click();
-  await captureWithText(page, 'How did the call go?', 'call-whatsapp-long-name');
-  await getButton(page, 'Back').click();
-  await captureWithText(page, 'Log result', 'call-unreported-long-name');
+  await pressButton(page, 'WhatsApp');
+  await captureWithText(page, 'call-whatsapp-long-name', 'How did the call go?');
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'call-unreported-long-name', 'Log result');
   await context.setOffline(true);
   await chooseUnit(page, 'A-103');
-  await captureWithText(page, 'Connection needed', 'call-offline');
+  await captureWithText(page, 'call-offline', 'Connection needed');
 });
 
 test('recent calls while loading, failing and empty', async ({ page }) => {
   await signIn(page);
   const firstRoute = new Promise((resolve) => page.route(`${API_URL}/calls`, resolve, { times: 1 }));
-  await getButton(page, 'Call Resident').click();
-  await captureWithText(page, 'Recent calls', 'call-recent-loading');
+  await pressButton(page, 'Call Resident');
+  await captureWithText(page, 'call-recent-loading', 'Recent calls');
   await (await firstRoute).fulfill({ status: 500, json: {} });
-  await captureWithText(page, 'Retry', 'call-recent-error');
+  await captureWithText(page, 'call-recent-error', 'Retry');
   await runServerCode('CallRecord.objects.all().delete()');
-  await getButton(page, 'Retry').click();
-  await captureWithText(page, 'No calls yet', 'call-recent-empty');
+  await pressButton(page, 'Retry');
+  await captureWithText(page, 'call-recent-empty', 'No calls yet');
 });
 
 test('an app call, in the app and in the portal', async ({ page, context }) => {
   const portalPage = await openPortal(context);
   await openCallScreen(page);
-  await getButton(page, 'App').click();
-  await captureWithText(page, 'Ringing…', 'call-ringing');
-  await captureWithText(portalPage, 'Incoming call', 'portal-call-ringing');
-  await getButton(page, 'End').click();
-  await captureWithText(page, 'You hung up', 'call-no-answer');
-  await captureWithText(portalPage, 'Missed call', 'portal-call-missed');
-  await getButton(page, 'App').click();
+  await pressButton(page, 'App');
+  await captureWithText(page, 'call-ringing', 'Ringing…');
+  await captureWithText(portalPage, 'portal-call-ringing', 'Incoming call');
+  await pressButton(page, 'End');
+  await captureWithText(page, 'call-no-answer', 'You hung up');
+  await captureWithText(portalPage, 'portal-call-missed', 'Missed call');
+  await pressButton(page, 'App');
   await denyMicrophoneOnce(portalPage);
-  await getButton(portalPage, 'Answer').click();
-  await captureWithText(portalPage, 'Allow the microphone', 'portal-call-microphone-denied');
-  await getButton(portalPage, 'Answer').click();
+  await pressButton(portalPage, 'Answer');
+  await captureWithText(portalPage, 'portal-call-microphone-denied', 'Allow the microphone');
+  await pressButton(portalPage, 'Answer');
   await page.getByRole('switch', { name: 'Mute' }).click();
-  await captureWithText(page, 'In call', 'call-connected');
-  await captureWithText(portalPage, 'In call', 'portal-call-connected');
-  await getButton(portalPage, 'Hang up').click();
-  await captureWithText(page, 'The call lasted', 'call-answered');
+  await captureWithText(page, 'call-connected', 'In call');
+  await captureWithText(portalPage, 'portal-call-connected', 'In call');
+  await pressButton(portalPage, 'Hang up');
+  await captureWithText(page, 'call-answered', 'The call lasted');
 });
 
 test('a phone call', async ({ page }) => {
   await openCallScreen(page, { unitLabel: 'A-102' });
-  await getButton(page, 'Phone').click();
-  await captureWithText(page, 'Pick up the gate phone', 'call-phone-gate');
-  await captureWithText(page, 'The phone company', 'call-failed');
+  await pressButton(page, 'Phone');
+  await captureWithText(page, 'call-phone-gate', 'Pick up the gate phone');
+  await captureWithText(page, 'call-failed', 'The phone company');
 });
 
 test('in Spanish', async ({ page }) => {
   await signIn(page);
-  await getButton(page, 'Profile').click();
+  await pressButton(page, 'Profile');
   await page.getByRole('radio', { name: 'Español' }).click();
   await page.goto('/call');
   await page
     .getByRole('button', { name: /Tomás Vega/ })
     .first()
     .click();
-  await captureWithText(page, 'sin nombre de usuario', 'call-setup-spanish');
-  await getButton(page, 'App').click();
-  await captureWithText(page, 'Llamando…', 'call-dialing-spanish');
-  await captureWithText(page, 'no tiene abierto el portal', 'call-portal-closed-spanish');
+  await captureWithText(page, 'call-setup-spanish', 'sin nombre de usuario');
+  await pressButton(page, 'App');
+  await captureWithText(page, 'call-dialing-spanish', 'Llamando…');
+  await captureWithText(page, 'call-portal-closed-spanish', 'no tiene abierto el portal');
 });

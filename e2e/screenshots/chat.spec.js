@@ -1,14 +1,16 @@
 const { API_URL, captureScreen, expect, openTab, runServerCode, signIn, test, VIEWPORTS } = require('../support');
-const { captureListStates } = require('../support/listStates');
+const { openThread, submitMessage } = require('../support/chat');
+const { interceptNetwork } = require('../support/network');
 const { pressShutter } = require('../support/photos');
-const { interceptLink, openThread, sendGateMessage, setComplexStatus } = require('../support/realtime');
+const { setComplexStatus } = require('../support/realtime');
+const { captureListStates } = require('../support/screenStates');
 
 const LONG_UNIT_LABEL = 'Torre Jacarandas Norte, Penthouse 1204-B (segunda sección)';
 const LONG_NAME = 'María Guadalupe de los Ángeles Fernández de Córdoba y Villaseñor';
 const LONG_TEXT = 'The movers come on Saturday with two trucks and will need the service lift all morning. '.repeat(11);
 
 test('Chat', async ({ page }) => {
-  const link = await interceptLink(page);
+  const proxy = await interceptNetwork(page);
   await signIn(page);
   await openTab(page, 'Chat');
   await expect(page.getByText('Thank you!')).toBeVisible();
@@ -25,12 +27,12 @@ test('Chat', async ({ page }) => {
   await captureScreen(page, 'chat-thread-photo');
 
   await page.route(`${API_URL}/chat/**`, () => {});
-  link.dropsFrame = (frame) => frame.includes('Is this the car?');
-  await sendGateMessage(page, 'Is this the car?');
+  proxy.dropsFrame = (frame) => frame.includes('Is this the car?');
+  await submitMessage(page, 'Is this the car?');
   await expect(page.getByText(/· Sending…$/)).toBeVisible();
   await captureScreen(page, 'chat-thread-sending');
 
-  await link.disconnect();
+  await proxy.disconnect();
   await expect(page.getByText(/· Not sent$/)).toBeVisible();
   await expect(page.getByText(/Try again\.$/i)).toBeHidden();
   await captureScreen(page, 'chat-thread-offline');

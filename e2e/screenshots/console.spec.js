@@ -1,4 +1,4 @@
-const { test, expect, captureScreen, demo, runServerCode } = require('../support');
+const { captureScreen, demo, expect, runServerCode, test, waitForMailTo } = require('../support');
 const {
   chooseRoster,
   CONSOLE_URL,
@@ -9,7 +9,6 @@ const {
   openSection,
   saveForm,
   submitNewPassword,
-  waitForMailTo,
 } = require('../support/console');
 
 const LIST_PATHS = {

@@ -10,6 +10,7 @@ const {
   test,
 } = require('../support');
 const { createDarkCamera } = require('../support/cameraVideo');
+const { disconnectApi } = require('../support/offline');
 
 const LONG_NAME = 'María de los Ángeles Fernández de Córdoba y Villaseñor Montenegro';
 
@@ -69,7 +70,7 @@ test('Scan Result', async ({ page }) => {
   await expect(page.getByRole('tablist')).toBeVisible();
   await captureScan(page, demo.tokens.singleUse, 'used-inside');
 
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectApi(page);
   await captureScan(page, demo.tokens.expired, 'expired-offline');
   await captureScan(page, demo.tokens.otherComplex, 'not-in-saved-list');
   await captureScreen(page, 'home-offline');

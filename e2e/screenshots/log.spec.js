@@ -1,5 +1,5 @@
 const { captureScreen, demo, expect, openTab, signIn, test, VIEWPORTS } = require('../support');
-const { captureListStates } = require('../support/listStates');
+const { captureListStates } = require('../support/screenStates');
 
 test('Log', async ({ page }) => {
   await signIn(page, demo.emails.admin);

@@ -1,9 +1,10 @@
 const {
-  API_URL,
   captureScreen,
+  chooseUnit,
   demo,
   expect,
   openTab,
+  pressButton,
   readMails,
   runServerCode,
   scanWithReader,
@@ -12,8 +13,9 @@ const {
   VIEWPORTS,
 } = require('../support');
 const { createDarkCamera } = require('../support/cameraVideo');
-const { captureListStates } = require('../support/listStates');
-const { chooseUnit, openParcel } = require('../support/parcels');
+const { disconnectApi } = require('../support/offline');
+const { openParcel } = require('../support/parcels');
+const { captureListStates, captureWithText } = require('../support/screenStates');
 
 const LONG_NAMES_CODE = `
 Resident.objects.filter(name="Ana Ruiz").update(name="María de los Ángeles Fernández de Córdoba y Villaseñor")
@@ -22,15 +24,6 @@ Parcel.objects.filter(tracking="TBA300412978").update(courier="Transportes Casto
 `;
 
 test.use({ launchOptions: createDarkCamera() });
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function captureWithText(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('parcel list and detail', async ({ page }) => {
   await signIn(page, demo.emails.admin);
@@ -107,7 +100,7 @@ test('parcel handover', async ({ page }) => {
   await pressButton(page, 'Hand over 3 packages');
   await captureWithText(page, 'parcel-handover-partial', '1 of 2 parcels');
 
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectApi(page);
   await page.goto('/parcel-handover');
   await captureWithText(page, 'parcel-handover-offline', 'Connection needed');
 });

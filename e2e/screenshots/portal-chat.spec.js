@@ -1,18 +1,13 @@
 const { captureScreen, expect, runServerCode, test } = require('../support');
-const {
-  getPortalMessage,
-  interceptSocket,
-  openPortal,
-  openPortalPage,
-  sendGateMessages,
-  submitPortalMessage,
-} = require('../support/portal');
+const { submitMessage } = require('../support/chat');
+const { interceptSockets } = require('../support/network');
+const { getPortalMessage, openPortal, openPortalPage, sendGateMessages } = require('../support/portal');
 
 test('portal chat', async ({ context }) => {
   const photoPath = await runServerCode(
     'print(Visit.objects.exclude(vehicle_photo=None).first().vehicle_photo.file.path)',
   );
-  const socketProxy = await interceptSocket(context);
+  const socketProxy = await interceptSockets(context);
   const page = await openPortal(context);
   await openPortalPage(page, 'chat/');
   const message = getPortalMessage(page, 'My plumber drives this car');
@@ -25,7 +20,7 @@ test('portal chat', async ({ context }) => {
   await captureScreen(page, 'portal-chat-attachment');
 
   const uploadRoutePromise = new Promise((resolve) => page.route('**/chat/photos/', resolve));
-  await submitPortalMessage(page, 'My plumber drives this car');
+  await submitMessage(page, 'My plumber drives this car');
   await captureScreen(page, 'portal-chat-sending');
   await (await uploadRoutePromise).abort();
   await expect(page.getByText('Not sent')).toBeVisible();
@@ -42,7 +37,7 @@ test('portal chat', async ({ context }) => {
   await captureScreen(page, 'portal-chat-offline');
 
   await sendGateMessages(Array.from({ length: 31 }, (_, index) => `Reminder ${index + 1}`));
-  socketProxy.isReachable = true;
+  socketProxy.restore();
   await page.route('**/before/**', (route) => route.abort());
   await page.getByRole('button', { name: 'Show earlier' }).click();
   await page.getByText('Could not load earlier messages').scrollIntoViewIfNeeded();

@@ -1,12 +1,5 @@
-const { captureScreen, demo, expect, runServerCode, test } = require('../support');
-const {
-  openPortal,
-  PORTAL_URL,
-  registerEntry,
-  requestSignInLink,
-  sendGateMessages,
-  waitForMail,
-} = require('../support/portal');
+const { captureScreen, demo, expect, runServerCode, test, waitForMail } = require('../support');
+const { openPortal, PORTAL_URL, registerEntry, requestSignInLink, sendGateMessages } = require('../support/portal');
 
 const PAGE_PATHS = {
   home: '',

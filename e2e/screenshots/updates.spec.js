@@ -1,5 +1,5 @@
 const { captureScreen, expect, openTab, signIn, test } = require('../support');
-const { setMinAppVersion } = require('../support/updates');
+const { setMinAppVersion } = require('../support/realtime');
 
 test('Update Countdown', async ({ page }) => {
   await signIn(page);

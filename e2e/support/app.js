@@ -3,6 +3,14 @@ const { expect, request } = require('@playwright/test');
 const demo = require('../../dev/demo.json');
 const { API_URL } = require('./environment');
 
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function pressButton(page, name) {
+  return getButton(page, name).click();
+}
+
 async function submitCredentials(page, email = demo.emails.guard, password = demo.password) {
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
@@ -26,6 +34,12 @@ async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
 }
 
+async function chooseUnit(page, searchText) {
+  await page.getByRole('button', { name: /^Unit/ }).click();
+  await page.getByLabel('Unit or resident name').fill(searchText);
+  await page.getByRole('radio', { name: searchText }).click();
+}
+
 /** Returns an HTTP client that is signed in to the API as `email`. */
 async function createApiClient(email = demo.emails.admin) {
   const anonymousClient = await request.newContext({ baseURL: API_URL });
@@ -34,4 +48,21 @@ async function createApiClient(email = demo.emails.admin) {
   return request.newContext({ baseURL: API_URL, extraHTTPHeaders: { Authorization: `Bearer ${token}` } });
 }
 
-module.exports = { createApiClient, openTab, scanWithReader, signIn, submitCredentials };
+/** Returns the first page of the list at `path`, as the admin sees it. */
+async function fetchRecords(path, params) {
+  const apiClient = await createApiClient();
+  const response = await apiClient.get(path, { params });
+  return (await response.json()).results;
+}
+
+module.exports = {
+  chooseUnit,
+  createApiClient,
+  fetchRecords,
+  getButton,
+  openTab,
+  pressButton,
+  scanWithReader,
+  signIn,
+  submitCredentials,
+};

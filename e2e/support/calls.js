@@ -1,13 +1,8 @@
-const { signIn } = require('./app');
-const { chooseUnit } = require('./parcels');
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+const { chooseUnit, pressButton, signIn } = require('./app');
 
 async function openCallScreen(page, { unitLabel = 'A-101', email } = {}) {
   await signIn(page, email);
-  await getButton(page, 'Call Resident').click();
+  await pressButton(page, 'Call Resident');
   await chooseUnit(page, unitLabel);
 }
 
@@ -37,7 +32,6 @@ function countReceivedAudioPackets(page) {
 
 module.exports = {
   countReceivedAudioPackets,
-  getButton,
   openCallScreen,
   stubWhatsApp,
   trackPeerConnections,

@@ -2,7 +2,7 @@ const { expect } = require('@playwright/test');
 
 const demo = require('../../dev/demo.json');
 const { API_URL } = require('./environment');
-const { readMails } = require('./server');
+const { waitForMailTo } = require('./server');
 
 const CONSOLE_URL = `${API_URL}/admin/`;
 
@@ -51,12 +51,6 @@ async function chooseRoster(page, lines) {
   await page.locator('[name=file]').setInputFiles(file);
 }
 
-async function waitForMailTo(email) {
-  const findMail = async () => (await readMails()).find((mail) => mail.to?.text === email);
-  await expect.poll(findMail).toBeDefined();
-  return findMail();
-}
-
 async function openPasswordLink(page, email) {
   const mail = await waitForMailTo(email);
   await page.goto(mail.text.match(/^http\S+/m)[0]);
@@ -79,5 +73,4 @@ module.exports = {
   saveForm,
   signInToConsole,
   submitNewPassword,
-  waitForMailTo,
 };

@@ -5,8 +5,9 @@ const { prepareZXingModule, readBarcodes } = require('zxing-wasm/reader');
 
 const demo = require('../../dev/demo.json');
 const { createApiClient } = require('./app');
+const { submitMessage } = require('./chat');
 const { API_URL } = require('./environment');
-const { readMails, runServerCode } = require('./server');
+const { runServerCode } = require('./server');
 
 const PORTAL_URL = `${API_URL}/portal/`;
 
@@ -34,11 +35,6 @@ async function openPortalPage(page, path) {
   await waitForSocket(page);
 }
 
-async function submitPortalMessage(page, text) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-}
-
 function getPortalMessage(page, text) {
   return page.getByRole('log').getByRole('listitem').filter({ hasText: text });
 }
@@ -46,7 +42,7 @@ function getPortalMessage(page, text) {
 /** Opens the chat, sends `text` and waits until the server has stored it. */
 async function sendPortalMessage(page, text) {
   await openPortalPage(page, 'chat/');
-  await submitPortalMessage(page, text);
+  await submitMessage(page, text);
   await expect(getPortalMessage(page, text).last()).toContainText(/· (Sent|Read)/);
 }
 
@@ -59,27 +55,6 @@ thread = get_or_create_thread(unit=Unit.objects.get(label="A-101"))
 guard = Staff.objects.get(user__email="${demo.emails.guard}")
 for text in ${JSON.stringify(texts)}:
     send_message(message_id=uuid4(), thread_id=thread.id, author=guard, text=text)`);
-}
-
-/** Puts a proxy before the sockets of `context`, which can drop the server's frames or the whole connection. */
-async function interceptSocket(context) {
-  const sockets = [];
-  const proxy = {
-    isReachable: true,
-    droppedFramePattern: null,
-    async disconnect() {
-      proxy.isReachable = false;
-      await Promise.all(sockets.map((socket) => socket.close()));
-    },
-  };
-  await context.routeWebSocket(/socket\.io/, (socket) => {
-    if (!proxy.isReachable) return socket.close();
-    sockets.push(socket);
-    socket.connectToServer().onMessage((frame) => {
-      if (!proxy.droppedFramePattern?.test(frame)) socket.send(frame);
-    });
-  });
-  return proxy;
 }
 
 /** Creates a pass for the next four hours and returns the address of its guest's page. */
@@ -107,12 +82,6 @@ async function requestSignInLink(page, email) {
   await page.getByRole('button', { name: 'Email me a link' }).click();
 }
 
-async function waitForMail(subject) {
-  const findMail = async () => (await readMails()).find((mail) => mail.subject === subject);
-  await expect.poll(findMail).toBeDefined();
-  return findMail();
-}
-
 async function decodeQrCode(image) {
   const [barcode] = await readBarcodes(image, { formats: ['QRCode'] });
   return barcode.text;
@@ -122,7 +91,6 @@ module.exports = {
   createPortalPass,
   decodeQrCode,
   getPortalMessage,
-  interceptSocket,
   openPortal,
   openPortalPage,
   PORTAL_URL,
@@ -130,6 +98,4 @@ module.exports = {
   requestSignInLink,
   sendGateMessages,
   sendPortalMessage,
-  submitPortalMessage,
-  waitForMail,
 };

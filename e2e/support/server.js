@@ -2,6 +2,7 @@ const { execFile } = require('node:child_process');
 const fs = require('node:fs/promises');
 const path = require('node:path');
 const { promisify } = require('node:util');
+const { expect } = require('@playwright/test');
 const { simpleParser } = require('mailparser');
 
 const { serverDirectory } = require('../../dev/scripts/environment');
@@ -32,4 +33,18 @@ async function readMails() {
   return Promise.all(fileNames.map(async (name) => simpleParser(await fs.readFile(path.join(MAIL_DIRECTORY, name)))));
 }
 
-module.exports = { readMails, resetServer, runManagementCommand, runServerCode };
+async function waitUntilMailMatches(isMatch) {
+  const findMail = async () => (await readMails()).find(isMatch);
+  await expect.poll(findMail).toBeDefined();
+  return findMail();
+}
+
+function waitForMail(subject) {
+  return waitUntilMailMatches((mail) => mail.subject === subject);
+}
+
+function waitForMailTo(email) {
+  return waitUntilMailMatches((mail) => mail.to?.text === email);
+}
+
+module.exports = { readMails, resetServer, runManagementCommand, runServerCode, waitForMail, waitForMailTo };

@@ -1,7 +1,14 @@
 const { expect } = require('@playwright/test');
 
 const { API_URL } = require('./environment');
+const { disconnectApi } = require('./offline');
 const { captureScreen } = require('./screenshots');
+
+/** Captures the screen as `name` once it shows `text`. */
+async function captureWithText(page, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, name);
+}
 
 /** Captures the tab `name` while `apiPath` is loading, failing, unreachable and empty, then with no search match. */
 async function captureListStates(page, { name, apiPath, emptyTitle }) {
@@ -21,10 +28,10 @@ async function captureListStates(page, { name, apiPath, emptyTitle }) {
   await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen(page, `${name}-no-match`);
 
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await disconnectApi(page);
   await page.reload();
   await expect(page.getByText('Connection needed')).toBeVisible();
   await captureScreen(page, `${name}-offline`);
 }
 
-module.exports = { captureListStates };
+module.exports = { captureListStates, captureWithText };
