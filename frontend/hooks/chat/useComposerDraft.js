@@ -9,13 +9,19 @@ export function useComposerDraft(threadId) {
   const draftName = `chat:${threadId}`;
   const draft = useDraftStore((state) => state.drafts[draftName] ?? EMPTY_DRAFT);
 
+  // Reads the store, because a photo arrives after its compression, when `draft` can be stale.
+  function updateDraft(changes) {
+    saveDraft(draftName, { ...EMPTY_DRAFT, ...getDraft(draftName), ...changes });
+  }
+
   function setText(text) {
-    saveDraft(draftName, { ...draft, text });
+    updateDraft({ text });
   }
 
   function setPhoto(photoFileName) {
-    saveDraft(draftName, { ...draft, photoFileName });
-    if (draft.photoFileName) deletePhoto(draft.photoFileName);
+    const previousFileName = getDraft(draftName)?.photoFileName;
+    updateDraft({ photoFileName });
+    if (previousFileName) deletePhoto(previousFileName);
   }
 
   /** Returns the draft, or undefined if there is none, and empties the composer. */
