@@ -6,9 +6,11 @@ import { buildKey, writeValues } from '@/services/storage';
 import { clearUploads } from '@/services/sync/photos';
 import { clearTasks } from '@/services/sync/tasks';
 import { useCacheStore } from '@/stores/cacheStore';
+import { useCallStore } from '@/stores/callStore';
 import { useClockStore } from '@/stores/clockStore';
 import { useConfigStore } from '@/stores/configStore';
 import { useConnectionStore } from '@/stores/connectionStore';
+import { useCourierStore } from '@/stores/courierStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { useQueueStore } from '@/stores/queueStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -23,6 +25,7 @@ export const SESSION_ID = '5e551011-0000-4000-8000-000000000001';
 const STORES = [
   useSessionStore,
   useCacheStore,
+  useCallStore,
   useClockStore,
   useConfigStore,
   useConnectionStore,
@@ -42,6 +45,7 @@ export function resetMemory() {
 /** Returns the data layer to the state of a new installation. */
 export async function resetAppState() {
   resetMemory();
+  useCourierStore.setState(useCourierStore.getInitialState());
   photoFiles.listPhotos().forEach(photoFiles.deletePhoto);
   await Promise.all([tokenStore.deleteToken(), AsyncStorage.clear()]);
 }
