@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { useCourierStore } from '@/stores/courierStore';
 import { buildParcel } from '@tests/support/builders/parcels';
 import { chooseOption, pressButton, typeText } from '@tests/support/interactions';
 import { getPostedBodies, mockApi } from '@tests/support/mockApi';
@@ -10,7 +9,6 @@ import { takePhoto } from '@tests/support/photos';
 import { renderApp } from '@tests/support/renderApp';
 
 beforeEach(() => {
-  useCourierStore.setState(useCourierStore.getInitialState());
   mockApi
     .onPost('/parcels')
     .reply(({ data }) => [201, buildParcel({ ...JSON.parse(data), residentName: 'Priya Nair' })]);
@@ -152,7 +150,7 @@ test('marks the missing fields and sends nothing', async () => {
   await pressButton('Save and notify');
 
   expect(screen.getByText('Choose a courier')).toBeOnTheScreen();
-  expect(screen.getByText('Choose the unit')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a unit')).toBeOnTheScreen();
   expect(getPostedBodies('/parcels')).toEqual([]);
 });
 
@@ -162,7 +160,7 @@ test('clears the recipient when the unit changes', async () => {
 
   await pressButton('Save and notify');
 
-  expect(screen.getByText('Choose the recipient')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a recipient')).toBeOnTheScreen();
 });
 
 test.each(['0', '', '1.5', '9400100000000000000006', 'TBA300412978'])(

@@ -30,8 +30,8 @@ export default function UnitResidents({ unit, residents, selectedId, onSelect })
   }
   return (
     <Scroller>
-      <SectionLabel>{t('resident')}</SectionLabel>
-      <Column role="radiogroup" aria-label={t('resident')}>
+      <SectionLabel>{t('common:units.resident')}</SectionLabel>
+      <Column role="radiogroup" aria-label={t('common:units.resident')}>
         {residents.map((resident) => (
           <ListRow
             key={resident.id}

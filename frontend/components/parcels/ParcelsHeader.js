@@ -14,7 +14,7 @@ export default function ParcelsHeader() {
 
   return (
     <ScreenHeader
-      title={t('list.title')}
+      title={t('common:tabs.parcels')}
       action={
         <>
           <Button

@@ -43,7 +43,7 @@ test('offers no channel for a resident without a contact', async () => {
 
   await pressButton(/Luis Ruiz/, 'radio');
 
-  expect(await screen.findByText(/The administration can add one/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your administration can add one/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(App|WhatsApp|Phone)$/ })).not.toBeOnTheScreen();
 });
 
