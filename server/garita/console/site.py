@@ -2,6 +2,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
+from django.core.exceptions import BadRequest, ValidationError
 from django.http import HttpResponseBase
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -34,9 +35,13 @@ class ConsoleSite(UnfoldAdminSite):
             if complex is None:
                 return view(request, *args, **kwargs)
             request.complex = complex
-            with timezone.override(complex.zone_info):
-                response = view(request, *args, **kwargs)
-                return response.render() if isinstance(response, TemplateResponse) else response
+            try:
+                with timezone.override(complex.zone_info):
+                    response = view(request, *args, **kwargs)
+                    return response.render() if isinstance(response, TemplateResponse) else response
+            except ValidationError as error:
+                # Django's actions and autocomplete widget filter by the request's ids without validating them as UUIDs.
+                raise BadRequest(error) from error
 
         return super().admin_view(run_in_complex, cacheable)
 

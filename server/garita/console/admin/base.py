@@ -46,6 +46,10 @@ class ConsoleAdmin(ModelAdmin):
             raise Http404
         return instance
 
+    def lookup_allowed(self, lookup: str, value: str, request: ConsoleRequest) -> bool:
+        """Allow only the parameters of `list_filter`. Django would pass any other field lookup to the database."""
+        return any(lookup == list_filter.parameter_name for list_filter in self.list_filter)
+
     def get_search_results(self, request: ConsoleRequest, queryset: QuerySet[Any], search_term: str) -> Any:
         search_term = search_term[:MAX_SEARCH_LENGTH].replace("\0", "")
         if self.search_text_lookup in self.search_fields:

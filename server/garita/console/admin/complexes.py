@@ -78,7 +78,6 @@ class ComplexAdmin(ConsoleAdmin):
         return bool(self.get_object_or_404(request, object_id).is_paused)
 
     def changelist_view(self, request: ConsoleRequest, extra_context: Any = None) -> Any:
-        # The list also accepts lookups such as ?pbx_password__startswith=, so only the operator may reach it.
         if not request.user.is_superuser:
             return redirect("admin:complexes_complex_change", request.complex.id)
         return super().changelist_view(request, extra_context)

@@ -100,4 +100,8 @@ def test_oversized_xlsx_export_suggests_csv(console_client, guard, monkeypatch):
 
 
 def test_unknown_filter_exports_nothing(console_client):
-    assert console_client.get(build_url(Visit, "export", "csv"), {"colour": "red"}).status_code == 302
+    assert console_client.get(build_url(Visit, "export", "csv"), {"colour": "red"}).status_code == 400
+
+
+def test_invalid_page_number_redirects_to_the_list(console_client):
+    assert console_client.get(build_url(Visit, "export", "csv"), {"p": "-1"}).status_code == 302
