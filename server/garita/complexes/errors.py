@@ -9,6 +9,12 @@ class ComplexPausedError(ApiError):
     message = _("The service is paused.")
 
 
+class UnitDeletedError(ApiError):
+    message = _("This unit was deleted. Choose another.")
+    field = "unit_id"
+    conflict_code = "unit_deleted"
+
+
 class ResidentNotInUnitError(ApiError):
     message = _("This resident does not live in this unit.")
     field = "resident_id"

@@ -9,12 +9,12 @@ from garita.core.models import refresh_related_search_text
 
 
 @receiver([post_save, post_delete], sender=Gate)
-@receiver([post_save, post_delete], sender=Unit)
+@receiver(post_save, sender=Unit)
 def publish_location_change(instance: Gate | Unit, **kwargs: Any) -> None:
     publish_data_changed(instance.complex_id, "directory")
 
 
-@receiver([post_save, post_delete], sender=Resident)
+@receiver(post_save, sender=Resident)
 def publish_resident_change(instance: Resident, **kwargs: Any) -> None:
     publish_data_changed(instance.unit.complex_id, "directory")
 

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import timedelta
 
 from django.conf import settings
@@ -8,9 +9,13 @@ from django.utils import translation
 from django.utils.translation import gettext as _
 
 from garita.accounts.models import Staff, StaffSession, User
+from garita.complexes.models import Complex, Resident, Unit
+from garita.core.events import publish_data_changed
 from garita.core.links import build_absolute_url
+from garita.core.models import refresh_search_text
 from garita.notifications.content import MailContent
 from garita.notifications.services import queue_mail
+from garita.portal.services.sign_in import end_portal_sessions
 
 
 def get_password_users() -> QuerySet[User]:
@@ -53,3 +58,21 @@ def send_password_link(*, user: User) -> None:
             footnote=_("The link works once and expires in three days."),
         )
         queue_mail(recipient=user.email, content=content, lifetime=timedelta(seconds=settings.PASSWORD_RESET_TIMEOUT))
+
+
+def delete_units(*, complex: Complex, units: Collection[Unit]) -> None:
+    Unit.objects.filter(id__in=[unit.id for unit in units]).update(is_deleted=True)
+    publish_data_changed(complex.id, "directory")
+
+
+@transaction.atomic
+def delete_residents(*, complex: Complex, residents: Collection[Resident]) -> None:
+    """Soft-delete `residents`, erase their contact details, and end their QR and portal access."""
+    end_portal_sessions(residents=residents)
+    Resident.objects.filter(id__in=[resident.id for resident in residents]).update(
+        is_deleted=True, active=False, email="", phone="", whatsapp_username=""
+    )
+    # update() sends no post_save signal.
+    unit_ids = {resident.unit_id for resident in residents}
+    refresh_search_text(complex.chat_threads.filter(unit__in=unit_ids).select_related("unit"))
+    publish_data_changed(complex.id, "directory")

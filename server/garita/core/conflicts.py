@@ -12,4 +12,5 @@ class ConflictCode(models.TextChoices):
     PHOTO_REQUIRED = "photo_required", _("A required photo was not taken")
     FEATURE_DISABLED = "feature_disabled", _("The feature was not part of the plan")
     RESIDENT_MOVED_OUT = "resident_moved_out", _("The resident had moved out")
+    UNIT_DELETED = "unit_deleted", _("The unit had been deleted")
     INVALID_TIME = "invalid_time", _("The device's time could not be verified")

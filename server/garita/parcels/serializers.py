@@ -24,9 +24,10 @@ class TrackingField(OptionalTextField):
 
 
 class RecipientSerializer(serializers.Serializer[Any]):
-    unit_id = ComplexRelatedField(source="unit", queryset=Unit.objects.all())
+    # A replay can refer to deleted rows. The services refuse them in a live request.
+    unit_id = ComplexRelatedField(source="unit", queryset=Unit.all_objects.all())
     resident_id = ComplexRelatedField(
-        source="resident", queryset=Resident.objects.all(), complex_lookup="unit__complex"
+        source="resident", queryset=Resident.all_objects.all(), complex_lookup="unit__complex"
     )
 
 

@@ -1,4 +1,4 @@
-from garita.complexes.errors import ResidentNotInUnitError
+from garita.complexes.errors import ResidentNotInUnitError, UnitDeletedError
 from garita.core.errors import ApiError, FeatureDisabledError
 from garita.passes.errors import PassNotValidError
 from garita.passes.models import Pass
@@ -24,6 +24,8 @@ def find_entry_violations(visit: Visit) -> list[ApiError]:
         violations.append(FeatureDisabledError())
     if visit.guest_pass and (state := visit.guest_pass.get_state(visit.entry_at)) != Pass.State.VALID:
         violations.append(PassNotValidError(state))
+    if visit.unit.is_deleted:
+        violations.append(UnitDeletedError())
     if visit.resident and not visit.resident.lives_in(visit.unit):
         violations.append(ResidentNotInUnitError())
     # A missing photo was taken, and only its upload is outstanding.

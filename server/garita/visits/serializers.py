@@ -39,10 +39,11 @@ class EntrySerializer(serializers.Serializer[object]):
     id = UuidField(help_text="Chosen by the device. Sending it again returns the stored visit.")
     person_type = serializers.ChoiceField(Visit.PersonType.values)
     name = TextField(max_length=MAX_NAME_LENGTH)
-    unit_id = ComplexRelatedField(source="unit", queryset=Unit.objects.all())
+    # A replay can refer to deleted rows. The services refuse them in a live request.
+    unit_id = ComplexRelatedField(source="unit", queryset=Unit.all_objects.all())
     resident_id = ComplexRelatedField(
         source="resident",
-        queryset=Resident.objects.all(),
+        queryset=Resident.all_objects.all(),
         complex_lookup="unit__complex",
         allow_null=True,
         default=None,

@@ -79,7 +79,7 @@ def lock_pass(*, pass_id: UUID, unit_id: UUID) -> Pass:
 def close_superseded_visits(resident: Resident) -> None:
     """Close the resident's open visits that precede their latest entry. Replayed entries can arrive out of order."""
     # The lock makes the second of two concurrent entries see the first.
-    Resident.objects.select_for_update(no_key=True).get(id=resident.id)
+    Resident.all_objects.select_for_update(no_key=True).get(id=resident.id)
     latest_visit = resident.visits.order_by("-entry_at", "-created_at")[:1]
     resident.visits.filter(status=Visit.Status.OPEN).exclude(id__in=latest_visit).update(status=Visit.Status.CLOSED)
 

@@ -5,6 +5,7 @@ from django.utils.translation import gettext_lazy as _
 from phonenumber_field.modelfields import PhoneNumberField
 
 from garita.complexes.models.complex import Complex
+from garita.complexes.models.soft_deletion import SoftDeletableModel
 from garita.complexes.validators import validate_whatsapp_username
 from garita.core.limits import MAX_NAME_LENGTH
 from garita.core.models import SearchableModel, UuidModel
@@ -12,7 +13,7 @@ from garita.core.search import split_code
 from garita.core.tokens import TOKEN_LENGTH, generate_token
 
 
-class Unit(UuidModel):
+class Unit(SoftDeletableModel, UuidModel):
     complex = models.ForeignKey(Complex, models.PROTECT, related_name="units", verbose_name=_("complex"))
     # The collation compares digits as numbers, so "Casa 2" precedes "Casa 10".
     label = models.CharField(_("label"), max_length=MAX_NAME_LENGTH, db_collation="natural_order")
@@ -20,7 +21,11 @@ class Unit(UuidModel):
     class Meta:
         verbose_name = _("unit")
         verbose_name_plural = _("units")
-        constraints = [models.UniqueConstraint(fields=["complex", "label"], name="unit_unique_label")]
+        constraints = [
+            models.UniqueConstraint(
+                fields=["complex", "label"], condition=models.Q(is_deleted=False), name="unit_unique_label"
+            )
+        ]
 
     def __str__(self) -> str:
         return self.label
@@ -29,7 +34,7 @@ class Unit(UuidModel):
         return split_code(self.label)
 
 
-class Resident(SearchableModel):
+class Resident(SoftDeletableModel, SearchableModel):
     unit = models.ForeignKey(Unit, models.PROTECT, related_name="residents", verbose_name=_("unit"))
     user = models.OneToOneField(
         settings.AUTH_USER_MODEL, models.SET_NULL, null=True, blank=True, editable=False, related_name="resident"

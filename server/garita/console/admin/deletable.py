@@ -15,6 +15,9 @@ class DeletableAdmin(ConsoleAdmin):
     def has_delete_permission(self, request: ConsoleRequest, obj: Any = None) -> bool:
         return self.has_view_permission(request)
 
+    def delete_model(self, request: ConsoleRequest, obj: Any) -> None:
+        self.delete_queryset(request, self.model.objects.filter(id=obj.id))
+
     def get_deleted_objects(self, objs: Iterable[Any], request: ConsoleRequest) -> tuple[Any, ...]:
         """Report the rows of `objs` that are in use as protected. Django's default would load every referring visit."""
         selected_rows = self.model.objects.filter(id__in=[instance.id for instance in objs])

@@ -10,6 +10,7 @@ from garita.console.admin.deletable import DeletableAdmin
 from garita.console.forms.directory import GateForm, UnitForm
 from garita.console.matching import build_unit_key
 from garita.console.scope import ConsoleRequest
+from garita.console.services import delete_units
 
 
 class LocationAdmin(DeletableAdmin):
@@ -56,6 +57,9 @@ class UnitAdmin(LocationAdmin):
     def get_search_results(self, request: ConsoleRequest, queryset: QuerySet[Unit], search_term: str) -> Any:
         """Search for letters and digits separately, so that a101 finds A-101."""
         return super().get_search_results(request, queryset, " ".join(build_unit_key(search_term)))
+
+    def delete_queryset(self, request: ConsoleRequest, queryset: QuerySet[Unit]) -> None:
+        delete_units(complex=request.complex, units=list(queryset))
 
     @display(description=_("Unit"), ordering="label")
     def get_label(self, unit: Unit) -> str:

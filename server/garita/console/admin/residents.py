@@ -17,6 +17,7 @@ from garita.console.admin.dialogs import close_dialog, dialog_action
 from garita.console.filters import ConditionFilter, Options
 from garita.console.forms.directory import ResidentForm
 from garita.console.scope import ConsoleRequest
+from garita.console.services import delete_residents
 from garita.console.site import site
 from garita.console.views.qr_cards import render_cards
 from garita.console.views.roster import confirm_import, download_template, preview_import
@@ -67,6 +68,9 @@ class ResidentAdmin(DeletableAdmin):
         obj.save()
         if change and "email" in form.changed_data:
             end_portal_sessions(residents=[obj])
+
+    def delete_queryset(self, request: ConsoleRequest, queryset: QuerySet[Resident]) -> None:
+        delete_residents(complex=request.complex, residents=list(queryset))
 
     def get_urls(self) -> list[URLPattern]:
         return [

@@ -12,7 +12,7 @@
     {% else %}
       <h2 class="console-heading">{% translate "Delete for good?" %}</h2>
       <p class="row-title">{% firstof object queryset|join:", "|truncatewords:40 %}</p>
-      <p>{% translate "This cannot be undone. First let every device send its offline records: one that refers to something deleted is rejected." %}</p>
+      <p>{% translate "This cannot be undone." %}</p>
       {% include "console/_selection.html" %}
     {% endif %}
     <div class="console-actions">
