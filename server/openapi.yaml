@@ -541,7 +541,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ParcelPhotoRequest'
+              $ref: '#/components/schemas/PhotoAttachmentRequest'
         required: true
       security:
       - bearerAuth: []
@@ -1450,6 +1450,7 @@ components:
             - photo_required
             - feature_disabled
             - resident_moved_out
+            - unit_deleted
             - invalid_time
             type: string
           readOnly: true
@@ -1576,14 +1577,6 @@ components:
       - id
       - residentId
       - unitId
-    ParcelPhotoRequest:
-      type: object
-      properties:
-        key:
-          type: string
-          format: uuid
-      required:
-      - key
     ParcelReassignmentRequest:
       type: object
       properties:
@@ -2128,6 +2121,7 @@ components:
             - photo_required
             - feature_disabled
             - resident_moved_out
+            - unit_deleted
             - invalid_time
             type: string
         canExit:
