@@ -1,12 +1,21 @@
 import { Stack } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { useFeatures } from '@/hooks/ui/useFeatures';
+
+const MIN_TABLET_SIDE = 600;
+
+/** In landscape a phone leaves its lists no height. */
+function getOrientation() {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) < MIN_TABLET_SIDE ? 'portrait_up' : undefined;
+}
 
 export default function RootStack({ isSignedIn }) {
   const { hasScanner, hasAccess, hasParcels, hasChat, hasCalls, canReassignParcels } = useFeatures();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false, orientation: getOrientation() }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="profile" />
