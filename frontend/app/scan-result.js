@@ -7,6 +7,7 @@ import ScanActions from '@/components/scanner/ScanActions';
 import ScanDetails from '@/components/scanner/ScanDetails';
 import ScanStatus from '@/components/scanner/ScanStatus';
 import Screen from '@/components/ui/Screen';
+import Scroller from '@/components/ui/Scroller';
 import StatusHero from '@/components/ui/StatusHero';
 import { useIsScannerActive } from '@/hooks/scanner/useIsScannerActive';
 import { useScanLookup } from '@/hooks/scanner/useScanLookup';
@@ -36,16 +37,19 @@ export default function ScanResultScreen() {
   }
 
   return (
-    <Screen scroll task="access" title={t('result.title')} footer={result && <ScanActions result={result} />}>
-      <ReaderField active={isScannerActive} onSubmit={handleReaderInput} style={styles.readerField} />
-      {result ? (
-        <>
-          <ScanStatus result={result} />
-          <ScanDetails result={result} />
-        </>
-      ) : (
-        <StatusHero fill tone="neutral" icon="hourglass" title={t('checking')} />
-      )}
+    <Screen task="access" title={t('result.title')} footer={result && <ScanActions result={result} />}>
+      {/* This screen opens no keyboard, and a keyboard-aware scroll view is slow to mount. */}
+      <Scroller>
+        <ReaderField active={isScannerActive} onSubmit={handleReaderInput} style={styles.readerField} />
+        {result ? (
+          <>
+            <ScanStatus result={result} />
+            <ScanDetails result={result} />
+          </>
+        ) : (
+          <StatusHero fill tone="neutral" icon="hourglass" title={t('checking')} />
+        )}
+      </Scroller>
     </Screen>
   );
 }

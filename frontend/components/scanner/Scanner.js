@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 
 import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { useIsScannerActive } from '@/hooks/scanner/useIsScannerActive';
@@ -15,6 +16,9 @@ import ReaderField from './ReaderField';
 import ScannerCamera from './ScannerCamera';
 import Viewfinder from './Viewfinder';
 
+// Drawing the spinner would delay a result that arrives sooner than this.
+const SPINNER_DELAY_MS = 200;
+
 /**
  * Reads a code from the camera, a physical reader or the keypad, and calls `onScan` once with it.
  * `mode` 'token' reads QR codes and parses the token; 'barcode' reads parcel labels verbatim.
@@ -27,6 +31,8 @@ export default function Scanner({ onScan, onTypeCode, mode = 'token', hint, busy
   // The camera unmounts after each scan, and the torch must be on again for the next one.
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isManualEntryOpen, setIsManualEntryOpen] = useState(false);
+  const [isSpinnerDelayOver] = useDebounce(busy, SPINNER_DELAY_MS);
+  const isChecking = busy && isSpinnerDelayOver;
   const isCameraOff = cameraAccess === 'denied' || hasCameraFailed;
   const isListening = isActive && !isManualEntryOpen;
 
@@ -63,12 +69,12 @@ export default function Scanner({ onScan, onTypeCode, mode = 'token', hint, busy
           onTypeCode={handleTypeCode}
         />
       ) : (
-        <Viewfinder busy={busy} hint={hint} />
+        <Viewfinder busy={isChecking} hint={hint} />
       )}
       <ReaderField
         active={isListening}
         icon="barcode-outline"
-        placeholder={busy ? t('checking') : t('reader.ready')}
+        placeholder={isChecking ? t('checking') : t('reader.ready')}
         action={isCameraOff ? undefined : { icon: 'keypad', label: t('manual.open'), onPress: handleTypeCode }}
         onSubmit={handleInput}
         style={styles.readerField}

@@ -33,6 +33,17 @@ beforeEach(() => {
   mockApi.onPost('/scans').reply(200, buildPassScan());
 });
 
+test('says that it is checking once a lookup has taken 200 ms', async () => {
+  mockApi.onPost('/scans').reply(() => new Promise(() => {}));
+  await renderApp();
+
+  await submitReaderInput(PASS_TOKEN);
+  expect(screen.getByPlaceholderText('Reader ready')).toBeOnTheScreen();
+  await advanceTime(200);
+
+  expect(await screen.findByPlaceholderText('Checking…')).toBeOnTheScreen();
+});
+
 describe('physical reader', () => {
   test.each([10, 80, 140])('looks up a token typed at %i ms a character once', async (msPerCharacter) => {
     await renderApp();
