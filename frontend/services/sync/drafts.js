@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { buildKey, listKeys, readValues, removeKeys, trackOperation, writeValues } from '@/services/storage';
+import { buildKey, listKeys, readValue, readValues, removeKeys, trackOperation, writeValues } from '@/services/storage';
 import { useConfigStore } from '@/stores/configStore';
 import { useDraftStore } from '@/stores/draftStore';
 
@@ -49,19 +49,23 @@ export async function flushDrafts() {
   await Promise.all(pendingOperations);
 }
 
-async function readDrafts() {
-  const [storedDrafts, queueKeys] = await Promise.all([readValues(buildDraftKey()), listKeys(buildKey('queue'))]);
-  const drafts = {};
-  for (const { name, content, savedAt } of storedDrafts) {
+/** Covers every account, because the author of a draft may never sign in on this device again. */
+async function deleteObsoleteDrafts() {
+  const [draftKeys, queueKeys] = await Promise.all([listKeys(DRAFTS_KEY), listKeys(buildKey('queue'))]);
+  for (const draftKey of draftKeys) {
+    const { content, savedAt } = await readValue(draftKey);
     // A crash during Save can leave the record both queued and drafted. Restoring it would reuse its id.
     const isQueued = queueKeys.some((key) => key.endsWith(`:${content.recordId}`));
     if (isQueued || Date.now() - savedAt > RETENTION_MS) {
-      await removeKeys([buildDraftKey(name)]);
-    } else {
-      drafts[name] = content;
+      await removeKeys([draftKey]);
     }
   }
-  useDraftStore.setState({ drafts });
+}
+
+async function readDrafts() {
+  await deleteObsoleteDrafts();
+  const storedDrafts = await readValues(buildDraftKey());
+  useDraftStore.setState({ drafts: Object.fromEntries(storedDrafts.map(({ name, content }) => [name, content])) });
 }
 
 /** Must finish before the replay starts, while the queue still lists every used record id. */
