@@ -71,4 +71,4 @@ async function captureScreen(page, name) {
   await checkAccessibility(page, name);
 }
 
-module.exports = { captureScreen, checkAccessibility };
+module.exports = { captureScreen };

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveDraft } from '@/services/sync/drafts';
 import { loadQueue } from '@/services/sync/queue';
