@@ -85,9 +85,10 @@ test('a scanned barcode is found by its printed digits', async ({ page }) => {
   await fillIntake(page, { label: '1001921334250001000300123456789012', recipient: 'B-202' });
   await page.getByRole('button', { name: 'Save and notify' }).click();
   await openTab(page, 'Parcels');
+  const searchResponse = page.waitForResponse(/q=1234/);
 
   await page.getByLabel('Unit or tracking number').fill('1234 5678 9012');
-  await page.waitForResponse(/q=1234/);
+  await searchResponse;
 
   await expect(page.getByRole('button', { name: 'Amazon' })).toHaveText([/B-202/]);
 });

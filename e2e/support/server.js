@@ -9,6 +9,8 @@ const { serverDirectory } = require('../../dev/scripts/environment');
 const { pythonPath } = require('../../dev/scripts/python');
 const { MAIL_DIRECTORY, testEnvironment } = require('./environment');
 
+const MAIL_TERMINATOR = `\n${'-'.repeat(79)}\n`;
+
 /** Runs a Django management command against the test database and returns its standard output. */
 async function runManagementCommand(...commandArguments) {
   const options = { cwd: serverDirectory, env: testEnvironment, maxBuffer: Infinity };
@@ -27,10 +29,21 @@ async function resetServer() {
   await fs.mkdir(MAIL_DIRECTORY, { recursive: true });
 }
 
-/** Returns the parsed mails that the server sent during this test, oldest first. */
+async function readMailFile(fileName) {
+  const filePath = path.join(MAIL_DIRECTORY, fileName);
+  const content = await fs.readFile(filePath, 'utf8');
+  const { mtimeMs } = await fs.stat(filePath);
+  return { mtimeMs, sources: content.split(MAIL_TERMINATOR).slice(0, -1) };
+}
+
+/**
+ * Returns the parsed mails that the server sent during this test, oldest first. Django's file names have a resolution
+ * of one second, so they do not give the order, and two mails can share a file.
+ */
 async function readMails() {
-  const fileNames = (await fs.readdir(MAIL_DIRECTORY)).sort();
-  return Promise.all(fileNames.map(async (name) => simpleParser(await fs.readFile(path.join(MAIL_DIRECTORY, name)))));
+  const files = await Promise.all((await fs.readdir(MAIL_DIRECTORY)).map(readMailFile));
+  const sources = files.sort((first, second) => first.mtimeMs - second.mtimeMs).flatMap((file) => file.sources);
+  return Promise.all(sources.map((source) => simpleParser(source)));
 }
 
 async function waitUntilMailMatches(isMatch) {
