@@ -5,7 +5,17 @@ const globals = require('globals');
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'output', 'android', 'ios', 'server/var', '**/.expo', '**/.venv', '**/vendor', '**/*.d.ts']),
+  globalIgnores([
+    '**/dist',
+    'output',
+    'android',
+    'ios',
+    'server/var',
+    '**/.expo',
+    '**/.venv',
+    '**/vendor',
+    '**/*.d.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './jsconfig.json' } } },
