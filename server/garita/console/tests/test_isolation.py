@@ -119,11 +119,11 @@ def test_autocomplete_offers_no_foreign_row(console_client, foreign_records, fie
 @pytest.mark.parametrize("field", FOREIGN_KEYS, ids=str)
 def test_filter_by_foreign_row_shows_nothing_of_it(console_client, foreign_records, field):
     params = {field.name: foreign_records[field.related_model].id}
+    filter_names = [list_filter.parameter_name for list_filter in site.get_model_admin(field.model).list_filter]
 
     response = console_client.get(build_url(field.model, "changelist"), params, follow=True)
 
-    # A list answers 400 unless `field` is one of its filters.
-    assert response.status_code in (200, 400)
+    assert response.status_code == (200 if field.name in filter_names else 400)
     assert FOREIGN_TEXT not in response.text
 
 
